@@ -1,0 +1,6 @@
+import { install, run } from './workspace.mjs';
+
+install();
+run('turbo', 'run', 'typecheck', '--output-logs=errors-only');
+run('oxfmt', '--check');
+run('oxlint');

@@ -1,0 +1,3 @@
+import { run } from './workspace.mjs';
+
+run(...process.argv.slice(2));

@@ -1,0 +1,37 @@
+// Plain JavaScript, because it runs before anything is installed.
+import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const root = fileURLToPath(new URL('..', import.meta.url));
+
+/** @type {{ packageManager: string }} */
+const { packageManager } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+
+const env = {
+  ...process.env,
+  PATH: [join(root, 'tools/node_modules/.bin'), process.env.PATH].join(delimiter),
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  TURBO_TELEMETRY_DISABLED: '1',
+  TURBO_NO_UPDATE_NOTIFIER: '1',
+};
+
+/**
+ * Runs a command at the root, with the pinned pnpm and the workspace tools on PATH.
+ * A failure ends this process with the same status.
+ * @param {string[]} command
+ */
+export function run(...command) {
+  const { status } = spawnSync(
+    'npx',
+    ['--yes', '--prefer-offline', `--package=${packageManager}`, '--', ...command],
+    { cwd: root, env, stdio: 'inherit', shell: process.platform === 'win32' },
+  );
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+export function install() {
+  run('pnpm', 'install', '--frozen-lockfile', '--prod=false', '--config.confirmModulesPurge=false');
+}
