@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './bookings';
+export * from './common';
+export * from './drivers';
+export * from './rates';
+export * from './verifier';
