@@ -8,6 +8,7 @@ export * from './limits';
 export * from './machines';
 export * from './measure';
 export * from './people';
+export * from './rate-edits';
 export * from './refusals';
 export * from './rent';
 export * from './reports';
