@@ -17,3 +17,5 @@ export * from './slots';
 export * from './status';
 export * from './time';
 export * from './typed-text';
+export * from './travel';
+export * from './visibility';
