@@ -1,0 +1,1 @@
+export { FarmerTabs as default } from '@/features/navigation/role-tabs';

@@ -1,0 +1,1 @@
+export { LaunchScreen as default } from '@/features/navigation/launch-screen';

@@ -1,0 +1,11 @@
+export {
+  refreshUser,
+  useChangeMeMutation,
+  useGetMeQuery,
+  useRequestCodeMutation,
+  useRequestDeletionMutation,
+  useVerifyCodeMutation,
+} from './account-api';
+export { signIn, signOut, startSession } from './lifecycle';
+export { driverChanged, selectUser, userChanged, useUser } from './session-slice';
+export { holdSignOut, selectUnsentSteps } from './unsent-steps';

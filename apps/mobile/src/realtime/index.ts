@@ -1,0 +1,2 @@
+export { useBookingRoom, useServerEvent } from './hooks';
+export { openSocket, socket } from './socket';

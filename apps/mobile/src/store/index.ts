@@ -1,0 +1,10 @@
+export { flushSavedState, restoreSavedState } from './saved-state';
+export { personLeft, registerSlice, sessionLost, type RootState } from './slices';
+export {
+  startListening,
+  store,
+  useAppDispatch,
+  useAppSelector,
+  type AppDispatch,
+  type AppThunk,
+} from './store';

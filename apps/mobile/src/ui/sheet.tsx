@@ -1,0 +1,117 @@
+import { colour, radius, space } from '@farm/shared/tokens';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useTranslation } from '@/i18n';
+import { Button, IconButton } from './button';
+import { Column, Row, pageWidth } from './layout';
+import { Note } from './note';
+import { SlideIn } from './slide-in';
+import { Text } from './text';
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Pinned under the content, which scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Sheet({ visible, title, onClose, footer, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
+        <SlideIn from={space.huge} style={[pageWidth.narrow, styles.sheet]}>
+          <Row style={styles.head}>
+            <Text variant="section" heading grow>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          <SafeAreaView edges={['bottom']}>
+            {footer ? (
+              <Column gap="sm" style={styles.foot}>
+                {footer}
+              </Column>
+            ) : null}
+          </SafeAreaView>
+        </SlideIn>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Why the last try failed. A toast would be hidden behind the sheet. */
+  error?: string | null;
+  onConfirm: () => void;
+}
+
+/** Asks before an action. `Alert` would do nothing on the web. */
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  busy,
+  disabled,
+  error,
+  onConfirm,
+  children,
+  ...sheet
+}: ConfirmSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      {error ? <Note tone="danger">{error}</Note> : null}
+      <Button
+        kind={danger ? 'danger' : 'main'}
+        label={confirmLabel}
+        busy={busy}
+        disabled={disabled}
+        onPress={onConfirm}
+      />
+      <Button kind="plain" label={cancelLabel ?? t('common.notNow')} onPress={sheet.onClose} />
+    </>
+  );
+  return (
+    <Sheet footer={footer} {...sheet}>
+      {message ? <Text>{message}</Text> : null}
+      {children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colour.scrim },
+  outside: { flexGrow: 1, minHeight: space.huge },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colour.page,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  head: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.xs },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.sm },
+  foot: { paddingHorizontal: space.lg, paddingBottom: space.md, paddingTop: space.xs },
+});

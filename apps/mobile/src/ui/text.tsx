@@ -1,0 +1,62 @@
+import { typeScale } from '@farm/shared/tokens';
+import { Children, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { useFont, type Weight } from './fonts';
+import { scriptOf, splitByScript } from './scripts';
+import { TONES, type Tone } from './tones';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typeScale;
+  tone?: Tone;
+  centred?: boolean;
+  /** Takes the rest of its row. */
+  grow?: boolean;
+  heading?: boolean;
+}
+
+/** Text in the font of its own script, whatever language the app is in. */
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  centred,
+  grow,
+  heading,
+  style,
+  children,
+  ...rest
+}: TextProps): ReactNode {
+  const { fontSize, lineHeight, weight } = typeScale[variant];
+  const parts = Children.toArray(children);
+  const wording = parts.filter((part) => typeof part === 'string').join('');
+  const font = useFont(scriptOf(wording), weight);
+  const look = { fontSize, lineHeight, color: TONES[tone] };
+  const isMixed = splitByScript(wording).length > 1;
+  return (
+    <NativeText
+      role={heading ? 'heading' : undefined}
+      style={[styles.text, look, font, centred && styles.centred, grow && styles.grow, style]}
+      {...rest}
+    >
+      {isMixed
+        ? Children.map(children, (part) =>
+            typeof part === 'string' ? <Runs text={part} weight={weight} /> : part,
+          )
+        : children}
+    </NativeText>
+  );
+}
+
+/** A name or a note in one script, inside a sentence in another. */
+function Runs({ text, weight }: { text: string; weight: Weight }): ReactNode {
+  return splitByScript(text).map((run, index) => <Run key={index} text={run} weight={weight} />);
+}
+
+function Run({ text, weight }: { text: string; weight: Weight }): ReactNode {
+  return <NativeText style={useFont(scriptOf(text), weight)}>{text}</NativeText>;
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+  centred: { textAlign: 'center' },
+  grow: { flex: 1 },
+});
