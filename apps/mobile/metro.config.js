@@ -1,3 +1,5 @@
+const { cpSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -9,5 +11,10 @@ config.resolver.assetExts.push('txt', 'bin');
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// The web map loads MapLibre as static files, which saves compiling it.
+for (const file of ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs']) {
+  cpSync(require.resolve(`maplibre-gl/dist/${file}`), join(__dirname, 'public/generated', file));
+}
 
 module.exports = config;

@@ -1,1 +1,1 @@
-export { VerifierTabs as default } from '@/features/navigation/role-tabs';
+export { PlainStack as default } from '@/features/navigation/plain-stack';

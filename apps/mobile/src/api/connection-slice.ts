@@ -17,6 +17,7 @@ const slice = createSlice({
   },
 });
 
+// It belongs to the device, so signing out does not reset it. Each launch measures it afresh.
 const selectSlice = registerSlice(slice, { saved: 'device' });
 
 export const { networkChanged, reachChanged } = slice.actions;

@@ -32,7 +32,7 @@ export function Divider(): ReactNode {
 /** Keeps content to a readable width on a desk, in the middle of the window. */
 export const pageWidth = StyleSheet.create({
   narrow: { width: '100%', maxWidth: 560, alignSelf: 'center' },
-  wide: { width: '100%', maxWidth: 1040, alignSelf: 'center' },
+  wide: { width: '100%', maxWidth: 1200, alignSelf: 'center' },
 });
 
 const styles = StyleSheet.create({

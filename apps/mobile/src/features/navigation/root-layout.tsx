@@ -1,4 +1,3 @@
-import { colour } from '@farm/shared/tokens';
 import { SplashScreen, Stack } from 'expo-router';
 import { Fragment, useEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
@@ -7,11 +6,10 @@ import { selectUser, startSession } from '@/features/session';
 import { useTranslation } from '@/i18n';
 import { store, useAppSelector } from '@/store';
 import { AppFrame } from '@/ui';
+import { STACK_OPTIONS } from './plain-stack';
 import { DriverServices, SignedInServices } from './services';
 
 void SplashScreen.preventAutoHideAsync();
-
-const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colour.page } };
 
 /** A route whose guard fails is left for the index, which sends each person to their own start. */
 function Routes(): ReactNode {
@@ -28,7 +26,7 @@ function Routes(): ReactNode {
           {role === 'driver' && <DriverServices />}
         </Fragment>
       )}
-      <Stack screenOptions={SCREEN_OPTIONS}>
+      <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="index" />
         <Stack.Protected guard={!userId}>
           <Stack.Screen name="sign-in" />

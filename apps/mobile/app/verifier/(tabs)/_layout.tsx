@@ -1,0 +1,1 @@
+export { VerifierTabs as default } from '@/features/navigation/role-tabs';
