@@ -4,12 +4,14 @@ import { Provider } from 'react-redux';
 import { useConnection, watchConnection } from '@/api';
 import { selectUser, startSession } from '@/features/session';
 import { useTranslation } from '@/i18n';
+import { watchCrashes } from '@/platform/crashes';
 import { store, useAppSelector } from '@/store';
 import { AppFrame } from '@/ui';
 import { STACK_OPTIONS } from './plain-stack';
 import { DriverServices, SignedInServices } from './services';
 
 void SplashScreen.preventAutoHideAsync();
+watchCrashes();
 
 /** A route whose guard fails is left for the index, which sends each person to their own start. */
 function Routes(): ReactNode {
@@ -30,6 +32,7 @@ function Routes(): ReactNode {
         <Stack.Screen name="index" />
         <Stack.Protected guard={!userId}>
           <Stack.Screen name="sign-in" />
+<Stack.Screen name="code" />
         </Stack.Protected>
         <Stack.Protected guard={Boolean(userId) && !role}>
           <Stack.Screen name="role" />

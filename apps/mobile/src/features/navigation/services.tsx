@@ -1,20 +1,20 @@
 import { useEffect, type ReactNode } from 'react';
-import { refreshUser, useChangeMeMutation, useGetMeQuery } from '@/features/session';
+import { useConnection } from '@/api';
+import { refreshUser, selectUser, useChangeMeMutation, useGetMeQuery } from '@/features/session';
 import { useLanguage } from '@/i18n';
 import { openSocket } from '@/realtime';
-import { useAppDispatch } from '@/store';
+import { useAppDispatch, useAppSelector } from '@/store';
 
 /** Keeps the person as the server has them, and the server's idea of their language as ours. */
 function useAccountSync(): void {
-  const { data: me, fulfilledTimeStamp } = useGetMeQuery();
+  useGetMeQuery();
   const [changeMe] = useChangeMeMutation();
   const language = useLanguage();
-  const dispatch = useAppDispatch();
-  const known = me?.language;
+  const known = useAppSelector((state) => selectUser(state)?.language);
+  const isOnline = useConnection() === 'online';
   useEffect(() => {
-    if (!known || known === language) return;
-    void changeMe({ language }).then(({ data }) => data && dispatch(refreshUser()));
-  }, [known, language, fulfilledTimeStamp, changeMe, dispatch]);
+    if (isOnline && known && known !== language) void changeMe({ language });
+  }, [isOnline, known, language, changeMe]);
 }
 
 /** What runs for as long as someone is signed in, whatever the screen. */

@@ -1,0 +1,1 @@
+export { PushedSettingsScreen as default } from '@/features/settings/settings-screen';
