@@ -32,7 +32,7 @@ function Routes(): ReactNode {
         <Stack.Screen name="index" />
         <Stack.Protected guard={!userId}>
           <Stack.Screen name="sign-in" />
-<Stack.Screen name="code" />
+          <Stack.Screen name="code" />
         </Stack.Protected>
         <Stack.Protected guard={Boolean(userId) && !role}>
           <Stack.Screen name="role" />

@@ -1,4 +1,5 @@
 import { DURATIONS, LANGUAGE_DETAILS, formatPhone } from '@farm/shared';
+import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Info from 'lucide-react-native/icons/info';
@@ -7,7 +8,6 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { LanguageGrid } from '@/features/language/language-grid';
 import { useUser } from '@/features/session';
