@@ -1,4 +1,5 @@
 import { anchorOf, distinctCorners, type LineString, type LngLat, type Site } from '@farm/shared';
+import type { Booking } from '@farm/shared/contracts';
 import { radius, size, space } from '@farm/shared/tokens';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -19,7 +20,7 @@ import {
 import { VillageMap } from './village-map';
 
 interface SiteMapProps {
-  site: Site;
+  site: Site & Partial<Pick<Booking, 'routeKind'>>;
   routeLine?: LineString | null;
   driver?: LngLat | null;
   height?: number;
@@ -31,16 +32,15 @@ const INSETS = { top: 0, right: size.target - space.sm, bottom: space.md, left: 
 export function SiteMap({ site, routeLine, driver, height = 220 }: SiteMapProps): ReactNode {
   const { t } = useTranslation();
   const [isClose, setClose] = useState(false);
-  const { fieldPolygon, pickup, drop } = site;
+  const { fieldPolygon, pickup, drop, routeKind } = site;
 
   const { shapes, places } = useMemo(() => {
     const field = distinctCorners(fieldPolygon?.coordinates[0] ?? []);
     const pins = [pickup, drop].flatMap((pin) => (pin ? [pin.coordinates] : []));
     const route = routeLine?.coordinates ?? [];
-    // Two points are not a road: the server had no road to follow.
-    const line = route.length > 2 ? { route } : { dashed: pins };
+    const line = routeKind === 'road' ? { route } : { dashed: pins };
     return { shapes: { field, ...line }, places: [...field, ...pins, ...route] };
-  }, [fieldPolygon, pickup, drop, routeLine]);
+  }, [fieldPolygon, pickup, drop, routeLine, routeKind]);
 
   const [lng, lat] = driver && !isClose ? driver : [];
   const focus = useMemo(() => {

@@ -13,7 +13,12 @@ export function fieldSides(corners: readonly LngLat[]): Side[] {
   const count = corners.length > 2 ? corners.length : corners.length - 1;
   return sidesOf(corners)
     .slice(0, Math.max(0, count))
-    .map((ends, index) => ({ index, ends, middle: centreOf(ends), metres: metresBetween(...ends) }));
+    .map((ends, index) => ({
+      index,
+      ends,
+      middle: centreOf(ends),
+      metres: metresBetween(...ends),
+    }));
 }
 
 export function crossedSides(corners: readonly LngLat[]): Side['ends'][] {

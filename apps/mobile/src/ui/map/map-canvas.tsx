@@ -65,7 +65,10 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
     >
       {failed ? (
         <View style={[styles.failure, uncovered]}>
-          <Note tone="danger" action={{ label: t('common.retry'), onPress: () => setFailed(false) }}>
+          <Note
+            tone="danger"
+            action={{ label: t('common.retry'), onPress: () => setFailed(false) }}
+          >
             {t('marker.mapFailed')}
           </Note>
         </View>

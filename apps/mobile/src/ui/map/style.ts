@@ -37,7 +37,11 @@ const GRID_LAYER: LayerSpecification = {
   paint: { 'line-color': tileTint.teal.disc, 'line-width': 1.5 },
 };
 
-export const IMAGERY_LAYER: LayerSpecification = { id: 'imagery', type: 'raster', source: 'imagery' };
+export const IMAGERY_LAYER: LayerSpecification = {
+  id: 'imagery',
+  type: 'raster',
+  source: 'imagery',
+};
 
 const SHAPE_LAYERS: LayerSpecification[] = [
   {
