@@ -1,0 +1,69 @@
+import { SOUND_OF, spellingKey } from './spelling';
+import type { Tile } from './tile';
+
+/** Every way to find a tile's places: by name, local name, or from a later word of the name. */
+export interface TileSpellings {
+  keys: string[];
+  rows: number[];
+  sounds: number[];
+  /** The keys from this one on start at a later word. */
+  firstLaterWord: number;
+}
+
+/** A key's first three consonant groups, 4 bits each, and above them a bit for each group in it. */
+export function soundsOf(key: string): number {
+  let sounds = 0;
+  let shift = 0;
+  let previous = 0;
+  for (let position = 0; position < key.length; position++) {
+    const sound = SOUND_OF[key.charCodeAt(position)]!;
+    if (sound === 0 || sound === previous) continue;
+    sounds |= 1 << (12 + sound);
+    if (shift < 12) sounds |= sound << shift;
+    shift += 4;
+    previous = sound;
+  }
+  return sounds;
+}
+
+/** A quick test that rules out most names: could they be one consonant apart, or nearer? */
+export function soundsClose(typed: number, listed: number): boolean {
+  const missing = (typed & ~listed) >> 12;
+  if ((missing & (missing - 1)) !== 0) return false;
+  if ((typed & 0xf) === (listed & 0xf)) return true;
+  const second = (typed >> 4) & 0xf;
+  if (second === 0) return (typed & 0xf) === ((listed >> 4) & 0xf) || (typed & 0xf) === 0;
+  const known = (typed & 0xf00) === 0 ? 0xf : 0xff;
+  const rest = (typed >> 4) & known;
+  return (
+    rest === ((listed >> 4) & known) ||
+    rest === (listed & known) ||
+    (typed & 0xff) === ((listed >> 4) & 0xff) ||
+    (second === (listed & 0xf) && (typed & 0xf) === ((listed >> 4) & 0xf))
+  );
+}
+
+const SHORTEST_LATER_WORDS = 4;
+const prepared = new WeakMap<Tile, TileSpellings>();
+
+export function spellingsOf(tile: Tile): TileSpellings {
+  const known = prepared.get(tile);
+  if (known) return known;
+  const texts = [...tile.names];
+  const rows = texts.map((_, row) => row);
+  const add = (row: number, text: string): void => {
+    texts.push(text);
+    rows.push(row);
+  };
+  for (const [row, name] of tile.file.localNames) add(row, name);
+  const firstLaterWord = texts.length;
+  tile.names.forEach((name, row) => {
+    for (let space = name.indexOf(' '); space >= 0; space = name.indexOf(' ', space + 1)) {
+      if (name.length - space > SHORTEST_LATER_WORDS) add(row, name.slice(space + 1));
+    }
+  });
+  const keys = spellingKey(texts.join('\n')).split('\n');
+  const spellings = { keys, rows, sounds: keys.map(soundsOf), firstLaterWord };
+  prepared.set(tile, spellings);
+  return spellings;
+}
