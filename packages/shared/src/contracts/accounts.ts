@@ -48,3 +48,6 @@ export type UserChanges = z.infer<typeof userChanges>;
 /** `GET /config`: what the web app cannot know when it is built. */
 export const appConfig = z.object({ mapboxToken: z.string().nullable() });
 export type AppConfig = z.infer<typeof appConfig>;
+
+export const health = z.object({ status: z.literal('ok') });
+export type Health = z.infer<typeof health>;

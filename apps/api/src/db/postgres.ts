@@ -1,0 +1,113 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@farm/shared';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
+import { Client, Pool, type ClientConfig, type PoolClient } from 'pg';
+import { OperatorError } from '../operator-error';
+import { Database, DRIZZLE_OPTIONS, type Db, type Listener } from './database';
+import { migrate } from './migrate';
+
+const POOL_SIZE = 16;
+
+/** A lost connection also fails the query that uses it. An unheard event would end the process. */
+function ignoreLoss(): void {}
+
+async function migrateAlone(connection: ClientConfig): Promise<void> {
+  const client = new Client(connection).on('error', ignoreLoss);
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`DATABASE_URL cannot be reached: ${error.message || error.code}`);
+  });
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
+    await client.query('create extension if not exists postgis').catch((error: Error) => {
+      throw new OperatorError(`DATABASE_URL needs the PostGIS extension: ${error.message}`);
+    });
+    await migrate({
+      run: async (statements) => [await client.query(statements)].flat().at(-1)?.rows ?? [],
+      applyMigrations: (config) => applyMigrations(drizzle(client), config),
+    });
+  } finally {
+    await client.end();
+  }
+}
+
+/** Drizzle never returns a pooled connection whose `begin` failed, so outages would empty the pool. */
+function pooled(pool: Pool): Db {
+  const byClient = new WeakMap<PoolClient, Db>();
+  const db: Db = drizzle(pool, DRIZZLE_OPTIONS);
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      const own = byClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+      byClient.set(client, own);
+      return await own.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
+}
+
+export class PostgresDatabase extends Database {
+  readonly db: Db;
+  private readonly pool: Pool;
+  private readonly closing = new AbortController();
+
+  private constructor(private readonly connection: ClientConfig) {
+    super();
+    this.pool = new Pool({ ...connection, max: POOL_SIZE, idleTimeoutMillis: 300 * SECOND })
+      .on('error', ignoreLoss)
+      .on('connect', (client) => client.on('error', ignoreLoss));
+    this.db = pooled(this.pool);
+  }
+
+  static async open(url: string): Promise<Database> {
+    const connection = {
+      connectionString: url,
+      connectionTimeoutMillis: 5 * SECOND,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10 * SECOND,
+    };
+    await migrateAlone(connection);
+    return new PostgresDatabase(connection);
+  }
+
+  listen(channel: string, listener: Listener): Promise<void> {
+    return new Promise((onTried) => void this.keepListening(channel, listener, onTried));
+  }
+
+  private async keepListening(
+    channel: string,
+    listener: Listener,
+    onTried: () => void,
+  ): Promise<void> {
+    const { signal } = this.closing;
+    while (!signal.aborted) {
+      const client = new Client(this.connection).on('error', ignoreLoss);
+      const end = (): void => void client.end();
+      const ended = new Promise((resolve) => client.once('end', resolve));
+      client.on('notification', ({ payload }) => listener.onMessage(payload ?? ''));
+      signal.addEventListener('abort', end);
+      try {
+        await client.connect();
+        await client.query(`listen ${client.escapeIdentifier(channel)}`);
+        listener.onListening(true);
+        onTried();
+        await ended;
+      } catch {
+        onTried();
+        end();
+      }
+      signal.removeEventListener('abort', end);
+      listener.onListening(false);
+      await sleep(SECOND, undefined, { ref: false });
+    }
+  }
+
+  async maintain(): Promise<void> {}
+
+  close(): Promise<void> {
+    this.closing.abort();
+    return this.pool.end();
+  }
+}

@@ -1,0 +1,23 @@
+import { LIMITS } from '@farm/shared';
+import multipart from '@fastify/multipart';
+import type { FastifyInstance } from 'fastify';
+
+/** The three kinds of body, each with its size limit. */
+export async function acceptBodies(fastify: FastifyInstance): Promise<void> {
+  const parseJson = fastify.getDefaultJsonParser('error', 'error');
+  fastify.removeAllContentTypeParsers();
+  fastify.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string', bodyLimit: LIMITS.jsonBytes },
+    // Many clients name JSON on every call, even one with no body.
+    (request, text, done) => (text === '' ? done(null) : void parseJson(request, text, done)),
+  );
+  fastify.addContentTypeParser(
+    'text/csv',
+    { parseAs: 'buffer', bodyLimit: LIMITS.rateSheetBytes },
+    (_request, bytes, done) => done(null, bytes),
+  );
+  await fastify.register(multipart, {
+    limits: { fileSize: LIMITS.licenceBytes, files: 1, fields: 16, fieldSize: LIMITS.jsonBytes },
+  });
+}
