@@ -1,0 +1,1 @@
+export { VillageSearch } from './village-search';

@@ -1,0 +1,2 @@
+export { useLocated, usePlaceSearch, usePlacesInView } from './hooks';
+export { locatePlace } from './place-index';
