@@ -34,6 +34,8 @@ export const cardShadow = '0 2px 12px rgba(20, 24, 27, 0.1)';
 
 /** Lines are about 1.5 tall, so that marks above and below Indian letters are never cut. */
 export const typeScale = {
+  /** The total on a price slip, held up across a field. */
+  poster: { fontSize: 44, lineHeight: 60, weight: 700 },
   display: { fontSize: 28, lineHeight: 42, weight: 700 },
   title: { fontSize: 24, lineHeight: 36, weight: 700 },
   section: { fontSize: 20, lineHeight: 30, weight: 700 },

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useConnection } from '@/api';
+import { useBookingSync } from '@/features/booking/use-booking-sync';
 import { refreshUser, selectUser, useChangeMeMutation, useGetMeQuery } from '@/features/session';
 import { useLanguage } from '@/i18n';
 import { openSocket } from '@/realtime';
@@ -22,6 +23,12 @@ export function SignedInServices(): ReactNode {
   const dispatch = useAppDispatch();
   useEffect(() => openSocket(() => void dispatch(refreshUser())), [dispatch]);
   useAccountSync();
+  const role = useAppSelector((state) => selectUser(state)?.role);
+  return role === 'farmer' || role === 'driver' ? <BookingServices /> : null;
+}
+
+function BookingServices(): ReactNode {
+  useBookingSync();
   return null;
 }
 

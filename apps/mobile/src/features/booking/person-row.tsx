@@ -1,0 +1,46 @@
+import { formatPhone } from '@farm/shared';
+import { space } from '@farm/shared/tokens';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { dial } from '@/platform/links';
+import { Card, Column, IconButton, Row, Text, toast } from '@/ui';
+
+interface PersonRowProps {
+  side: 'farmer' | 'driver';
+  person: { name: string | null; phone: string | null };
+  /** More about them, under the name and the call button. */
+  children?: ReactNode;
+}
+
+/** The other side of a booking, with a call button for as long as the number is shared. */
+export function PersonRow({ side, person: { name, phone }, children }: PersonRowProps): ReactNode {
+  const { t } = useTranslation();
+  const call = async (number: string): Promise<void> => {
+    if (!(await dial(number))) toast.info(formatPhone(number));
+  };
+  return (
+    <Card sunken style={styles.card}>
+      <Row gap="md">
+        <Column grow>
+          <Text variant="caption" tone="muted">
+            {t(`booking.side.${side}`)}
+          </Text>
+          {name ? <Text variant="cardTitle">{name}</Text> : null}
+        </Column>
+        {phone ? (
+          <IconButton
+            kind="main"
+            icon={Phone}
+            label={t('common.call')}
+            onPress={() => void call(phone)}
+          />
+        ) : null}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: space.sm, padding: space.md } });

@@ -1,0 +1,42 @@
+import { isLive, SECOND } from '@farm/shared';
+import { useEffect } from 'react';
+import { useServerEvent } from '@/realtime';
+import { store, useAppDispatch, useAppSelector } from '@/store';
+import { bookingsApi } from './bookings-api';
+import { bookingReceived, refreshBooking, selectBooking, selectBookings } from './bookings-store';
+
+const SLOW_POLL = 30 * SECOND;
+
+/**
+ * Keeps the phone's bookings as the server has them. Events are only a cue: the list is also
+ * fetched on each reconnection, and slowly while anything is live.
+ */
+export function useBookingSync(): void {
+  const dispatch = useAppDispatch();
+  const hasLive = useAppSelector((state) =>
+    selectBookings(state).some(({ status }) => isLive(status)),
+  );
+  const { data: live, fulfilledTimeStamp } = bookingsApi.useGetLiveBookingsQuery(undefined, {
+    pollingInterval: hasLive ? SLOW_POLL : 0,
+  });
+
+  useEffect(() => {
+    if (!live) return;
+    for (const { id, status } of selectBookings(store.getState())) {
+      const endedUnheard = isLive(status) && !live.some((booking) => booking.id === id);
+      if (endedUnheard) void dispatch(refreshBooking(id));
+    }
+  }, [live, fulfilledTimeStamp, dispatch]);
+
+  useServerEvent('booking:status', ({ bookingId, version }) => {
+    const known = selectBooking(store.getState(), bookingId);
+    if (version > (known?.version ?? 0)) void dispatch(refreshBooking(bookingId));
+  });
+
+  useServerEvent('booking:progress', ({ bookingId, version, progressPct }) => {
+    const known = selectBooking(store.getState(), bookingId);
+    if (known?.version === version - 1)
+      dispatch(bookingReceived({ ...known, version, progressPct }));
+    else if (version > (known?.version ?? 0)) void dispatch(refreshBooking(bookingId));
+  });
+}
