@@ -1,0 +1,62 @@
+import { isBookableSlot } from '@farm/shared';
+import type { Booking } from '@farm/shared/contracts';
+import { router } from 'expo-router';
+import { selectConnection, serverNow } from '@/api';
+import { useAppDispatch, useAppSelector, type AppThunk } from '@/store';
+import { book, requestFor, selectBookCall, sendingEnded } from './book';
+import { draftFrom, type Draft } from './draft';
+import { draftReplaced, selectAttempt } from './draft-slice';
+import { showBooking } from './use-book';
+
+/** An unanswered Book keeps the draft, and Quote is where it is settled. */
+function open(draft: Draft, screen: '/mark' | '/quote'): AppThunk {
+  return (dispatch, getState) => {
+    const isHeld = selectAttempt(getState()) !== null;
+    dispatch(draftReplaced(draft));
+    if (!isHeld) dispatch(sendingEnded(null));
+    router.push(isHeld ? '/quote' : screen);
+  };
+}
+
+/** Offers the old total, so the server books only if it still holds. Anything else opens Quote. */
+function tryAgain(booking: Booking): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectBookCall(getState()).isSending) return;
+    const { id, village, region, total } = booking;
+    const slot = Date.parse(booking.scheduledFor);
+    const scheduledFor = slot === Date.parse(booking.createdAt) ? null : slot;
+    const draft = { ...draftFrom(booking), scheduledFor, replaces: id, earlierTotal: total };
+    const canSend =
+      !selectAttempt(getState()) &&
+      selectConnection(getState()) === 'online' &&
+      (scheduledFor === null || isBookableSlot(scheduledFor, serverNow()));
+    if (!canSend || !village || !region) {
+      dispatch(open(draft, '/quote'));
+      return;
+    }
+    dispatch(draftReplaced(draft));
+    const made = await dispatch(book(requestFor(draft, { village, region }, total)));
+    if (made) showBooking(made);
+    else router.push('/quote');
+  };
+}
+
+interface Rebooking {
+  /** Opens Quote with the same work at the same place. */
+  bookAgain: (booking: Booking) => void;
+  /** Opens the map on the same marks, for more land, another pass or load, or more hours. */
+  moreWork: (booking: Booking) => void;
+  /** After an expiry or a driver's cancel. */
+  retry: (booking: Booking) => void;
+  isRetrying: boolean;
+}
+
+export function useRebooking(): Rebooking {
+  const dispatch = useAppDispatch();
+  return {
+    bookAgain: (booking) => dispatch(open(draftFrom(booking), '/quote')),
+    moreWork: (booking) => dispatch(open(draftFrom(booking), '/mark')),
+    retry: (booking) => void dispatch(tryAgain(booking)),
+    isRetrying: useAppSelector((state) => selectBookCall(state).isSending),
+  };
+}

@@ -1,0 +1,1 @@
+export { onField, useSavedFields, type SavedField } from './fields-slice';
