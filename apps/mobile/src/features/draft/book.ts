@@ -86,7 +86,9 @@ function failed({ request }: Attempt, error: unknown): AppThunk {
     if (isAboutRate) {
       const { region, rateSnapshot, minCharge } = error.params as FreshQuote;
       const tariff = priceChanged ? { pricePerUnit: rateSnapshot, minCharge } : null;
-      dispatch(rateCorrected({ region, machineType: request.machineType, tariff, at: serverNow() }));
+      dispatch(
+        rateCorrected({ region, machineType: request.machineType, tariff, at: serverNow() }),
+      );
     }
     dispatch(attemptDropped({ priceChanged }));
     // Quote shows a changed or missing rate in the price's own place.

@@ -1,8 +1,10 @@
 export { requestFor } from './book';
+export { DistrictChoices } from './district-choices';
 export { answersOf, edited, EMPTY_DRAFT, whereIs, type Draft } from './draft';
 export { draftEdited, draftReplaced, useDraft } from './draft-slice';
 export { homePlaceChosen, homePlaceSensed, selectHomePlace, useHomePlace } from './home-place';
+export { PlaceSheet } from './place-sheet';
 export { pricingIn } from './pricing';
-export { useBook, useBookSettling } from './use-book';
-export { useDraftQuote, useQuoteOf, type DraftPlace, type DraftQuote } from './use-draft-quote';
+export { useBook } from './use-book';
+export { useQuoteOf, type DraftPlace, type DraftQuote } from './use-draft-quote';
 export { useRebooking } from './use-rebooking';

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { useRates, type KnownRates } from '@/features/rates';
 import { useLocated } from '@/places';
 import { answersOf, siteOf, whereIs, type Draft } from './draft';
-import { useDraft } from './draft-slice';
 import { pricingIn, rentsDiffer, type Pricing } from './pricing';
 
 export interface DraftPlace {
@@ -70,8 +69,4 @@ export function useQuoteOf(draft: Draft, { fresh = false } = {}): DraftQuote {
     error,
     retry: () => (failed ? locateAgain() : void refetch()),
   };
-}
-
-export function useDraftQuote(): DraftQuote {
-  return useQuoteOf(useDraft());
 }

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useConnection } from '@/api';
 import { useBookingSync } from '@/features/booking/use-booking-sync';
+import { useBookSettling } from '@/features/draft/use-book';
 import { refreshUser, selectUser, useChangeMeMutation, useGetMeQuery } from '@/features/session';
 import { useLanguage } from '@/i18n';
 import { openSocket } from '@/realtime';
@@ -29,6 +30,7 @@ export function SignedInServices(): ReactNode {
 
 function BookingServices(): ReactNode {
   useBookingSync();
+  useBookSettling();
   return null;
 }
 

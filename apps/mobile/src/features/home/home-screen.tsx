@@ -1,0 +1,50 @@
+import { unitOf } from '@farm/shared';
+import type { ReactNode } from 'react';
+import { resumed } from '@/api';
+import { BookingStrip } from '@/features/booking/booking-strip';
+import { useLiveBookings, useUnsettledBooking } from '@/features/booking/use-bookings';
+import { onField, SavedFields } from '@/features/saved-fields';
+import { useTranslation } from '@/i18n';
+import { useAppDispatch } from '@/store';
+import { Column, Screen, Text } from '@/ui';
+import { DraftCard } from './draft-card';
+import { HomeHeader } from './home-header';
+import { MachineGrid } from './machine-grid';
+import { RatesNote } from './rates-note';
+import { useOpenDraft } from './use-open-draft';
+import { WorkChooser } from './work-chooser';
+
+function OpenBookings(): ReactNode {
+  const live = useLiveBookings();
+  const unsettled = useUnsettledBooking();
+  const bookings = unsettled ? [unsettled, ...live] : live;
+  return bookings.map((booking) => <BookingStrip key={booking.id} booking={booking} />);
+}
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const openDraft = useOpenDraft();
+  return (
+    <Screen header={<HomeHeader />} onRefresh={() => dispatch(resumed())}>
+      <OpenBookings />
+      <DraftCard />
+      <SavedFields
+        onBook={(field, machineType) =>
+          openDraft(
+            onField(field, machineType),
+            unitOf(machineType) === 'acre' ? '/quote' : '/mark',
+          )
+        }
+      />
+      <Column gap="sm">
+        <Text variant="cardTitle" heading>
+          {t('home.machines')}
+        </Text>
+        <MachineGrid />
+        <RatesNote />
+      </Column>
+      <WorkChooser />
+    </Screen>
+  );
+}

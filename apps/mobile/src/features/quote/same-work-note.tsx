@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useLiveBookings } from '@/features/booking/use-bookings';
+import type { Draft } from '@/features/draft';
+import { useTranslation } from '@/i18n';
+import { Note } from '@/ui';
+import { findSameWork } from './same-work';
+
+/** It warns and does not block, since a second pass on one day is real work. */
+export function SameWorkNote({ draft, now }: { draft: Draft; now: number }): ReactNode {
+  const { t } = useTranslation();
+  const same = findSameWork(draft, useLiveBookings(), now);
+  if (!same) return null;
+  return (
+    <Note
+      tone="danger"
+      action={{ label: t('quote.seeBooking'), onPress: () => router.push(`/booking/${same.id}`) }}
+    >
+      {t('quote.duplicate')}
+    </Note>
+  );
+}
