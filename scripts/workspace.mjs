@@ -9,8 +9,7 @@ export const root = fileURLToPath(new URL('..', import.meta.url));
 /** @type {{ packageManager: string }} */
 const { packageManager } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
 
-const env = {
-  ...process.env,
+const settings = {
   PATH: [join(root, 'tools/node_modules/.bin'), process.env.PATH].join(delimiter),
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
@@ -27,11 +26,27 @@ export function run(...command) {
   const { status } = spawnSync(
     'npx',
     ['--yes', '--prefer-offline', `--package=${packageManager}`, '--', ...command],
-    { cwd: root, env, stdio: 'inherit', shell: process.platform === 'win32' },
+    {
+      cwd: root,
+      env: { ...process.env, ...settings },
+      stdio: 'inherit',
+      shell: process.platform === 'win32',
+    },
   );
   if (status !== 0) process.exit(status ?? 1);
 }
 
 export function install() {
   run('pnpm', 'install', '--frozen-lockfile', '--prod=false', '--config.confirmModulesPurge=false');
+}
+
+/**
+ * Installs and builds. Whatever is up to date is skipped.
+ * @param {string} [only] One package, in place of the server and the web app.
+ */
+export function build(only) {
+  console.log('Installing and building. The first run takes a few minutes.');
+  install();
+  const filters = (only ? [only] : ['@farm/api', '@farm/mobile']).map((name) => `--filter=${name}`);
+  run('turbo', 'run', 'build', ...filters, '--output-logs=new-only');
 }

@@ -10,5 +10,6 @@ export const PATHS = {
   migrations: fromRoot('apps/api/db/migrations'),
   guards: fromRoot('apps/api/db/guards'),
   locales: fromRoot('packages/shared/src/locales'),
+  places: fromRoot('packages/places/dist'),
   webApp: fromRoot('apps/mobile/dist'),
 } as const;

@@ -13,6 +13,7 @@ import { InputPipe } from './input';
 import { describeApi } from './openapi';
 import { RefusalFilter } from './refusal.filter';
 import { stampReplies } from './stamp-replies';
+import { serveWebApp } from './web-app';
 
 export async function createApp(
   foundations: Foundations,
@@ -54,6 +55,7 @@ export async function createApp(
   }
   app.get(Guard).protect(fastify);
   await acceptBodies(fastify);
+  await serveWebApp(fastify, config);
 
   let openApi: object | undefined;
   fastify.get('/openapi.json', PUBLIC_ROUTE, () => (openApi ??= describeApi(app)));

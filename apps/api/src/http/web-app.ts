@@ -1,0 +1,64 @@
+import { extname } from 'node:path';
+import helmet from '@fastify/helmet';
+import files from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { PUBLIC_ROUTE } from '../auth/access';
+import type { Config } from '../config/config';
+import { PATHS } from '../paths';
+
+const MAPBOX = 'https://api.mapbox.com';
+
+/** Expo puts a hash of the content in the name of every file that it builds. */
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\./;
+
+const SOURCES = {
+  defaultSrc: ["'self'"],
+  // React Native for Web writes its styles into the page.
+  styleSrc: ["'self'", "'unsafe-inline'", MAPBOX],
+  imgSrc: ["'self'", 'blob:', 'data:', MAPBOX],
+  connectSrc: ["'self'", 'blob:', 'data:', MAPBOX],
+  workerSrc: ["'self'", 'blob:'],
+  // A licence PDF opens from a blob, which inherits this policy.
+  objectSrc: ['blob:'],
+  frameSrc: ['blob:'],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+/** Serves the web build at `/app`. A path that is not a file is one of the app's own routes. */
+export async function serveWebApp(fastify: FastifyInstance, config: Config): Promise<void> {
+  await fastify.register(async (site) => {
+    await site.register(helmet, {
+      contentSecurityPolicy: { useDefaults: false, directives: SOURCES },
+      // Mapbox checks a restricted token against the origin.
+      referrerPolicy: { policy: 'strict-origin' },
+      frameguard: { action: 'deny' },
+      // A browser would refuse a self-signed certificate outright.
+      hsts: config.tlsFiles !== undefined && { includeSubDomains: false },
+    });
+    await site.register(files, {
+      root: PATHS.webApp,
+      serve: false,
+      preCompressed: true,
+      cacheControl: false,
+      // pnpm's folder, `.pnpm`, is in the path of every asset that comes from a package.
+      dotfiles: 'allow',
+    });
+
+    site.get('/', PUBLIC_ROUTE, (_request, reply) => reply.redirect('/app'));
+    for (const route of ['/app', '/app/*']) {
+      site.get<{ Params: { '*'?: string } }>(route, PUBLIC_ROUTE, ({ params }, reply) => {
+        const path = params['*'] ?? '';
+        return reply
+          .header('permissions-policy', 'camera=(self), geolocation=(self), microphone=()')
+          .header('vary', 'accept-encoding')
+          .header(
+            'cache-control',
+            HASHED_NAME.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
+          )
+          .sendFile(extname(path) ? path : 'index.html');
+      });
+    }
+  });
+}
