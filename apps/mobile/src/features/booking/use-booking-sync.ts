@@ -1,11 +1,25 @@
 import { isLive, SECOND } from '@farm/shared';
 import { useEffect } from 'react';
 import { useServerEvent } from '@/realtime';
-import { store, useAppDispatch, useAppSelector } from '@/store';
+import { startListening, store, useAppDispatch, useAppSelector } from '@/store';
 import { bookingsApi } from './bookings-api';
 import { bookingReceived, refreshBooking, selectBooking, selectBookings } from './bookings-store';
 
 const SLOW_POLL = 30 * SECOND;
+
+/** A booking that the live list no longer has ended while the phone was not listening. */
+function refreshEndedUnheard(): () => void {
+  return startListening({
+    matcher: bookingsApi.endpoints.getLiveBookings.matchFulfilled,
+    effect: ({ payload: live }, { dispatch, getState }) => {
+      for (const { id, status } of selectBookings(getState())) {
+        if (isLive(status) && !live.some((booking) => booking.id === id)) {
+          void dispatch(refreshBooking(id));
+        }
+      }
+    },
+  });
+}
 
 /**
  * Keeps the phone's bookings as the server has them. Events are only a cue: the list is also
@@ -16,17 +30,8 @@ export function useBookingSync(): void {
   const hasLive = useAppSelector((state) =>
     selectBookings(state).some(({ status }) => isLive(status)),
   );
-  const { data: live, fulfilledTimeStamp } = bookingsApi.useGetLiveBookingsQuery(undefined, {
-    pollingInterval: hasLive ? SLOW_POLL : 0,
-  });
-
-  useEffect(() => {
-    if (!live) return;
-    for (const { id, status } of selectBookings(store.getState())) {
-      const endedUnheard = isLive(status) && !live.some((booking) => booking.id === id);
-      if (endedUnheard) void dispatch(refreshBooking(id));
-    }
-  }, [live, fulfilledTimeStamp, dispatch]);
+  useEffect(() => refreshEndedUnheard(), []);
+  bookingsApi.useGetLiveBookingsQuery(undefined, { pollingInterval: hasLive ? SLOW_POLL : 0 });
 
   useServerEvent('booking:status', ({ bookingId, version }) => {
     const known = selectBooking(store.getState(), bookingId);
