@@ -6,7 +6,7 @@ import { createInstance } from 'i18next';
 import { PATHS } from '../paths';
 
 /** The parts of the translations that the server speaks. */
-const AREAS = ['refusals', 'sheet', 'sms'];
+const AREAS = ['machines', 'refusals', 'sheet', 'sms'];
 
 function stringsOf(language: Language): Record<string, object> {
   return Object.fromEntries(

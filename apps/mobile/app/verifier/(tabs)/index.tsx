@@ -1,0 +1,1 @@
+export { StatesScreen as default } from '@/features/verifier-rates/states-screen';

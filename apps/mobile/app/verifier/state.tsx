@@ -1,0 +1,1 @@
+export { StateScreen as default } from '@/features/verifier-rates/state-screen';

@@ -1,0 +1,94 @@
+import { STATES, searchDistricts } from '@farm/places/districts';
+import { formatWhole } from '@farm/shared';
+import Download from 'lucide-react-native/icons/download';
+import Search from 'lucide-react-native/icons/search';
+import Upload from 'lucide-react-native/icons/upload';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { Button, Column, ListRow, QueryView, Row, Screen, Text, TextField } from '@/ui';
+import { useExportSheet } from './export-sheet';
+import { MissingChip } from './missing-chip';
+import { open } from './navigation';
+import { useCoverageQuery } from './rate-admin-api';
+
+const MATCHES_SHOWN = 20;
+
+function Matches({ text }: { text: string }): ReactNode {
+  const { t } = useTranslation();
+  const districts = searchDistricts(text).slice(0, MATCHES_SHOWN);
+  if (districts.length === 0) return <Text tone="muted">{t('verifier.noDistrict')}</Text>;
+  return (
+    <Column>
+      {districts.map(({ region, name, stateName }) => (
+        <ListRow
+          key={region}
+          label={name}
+          detail={stateName}
+          onPress={() => open.district(region)}
+        />
+      ))}
+    </Column>
+  );
+}
+
+export function StatesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const query = useCoverageQuery();
+  const exportControl = useExportSheet();
+  return (
+    <Screen title={t('common.tabs.rates')} onRefresh={query.refetch}>
+      <TextField
+        icon={Search}
+        label={t('verifier.findDistrict')}
+        value={search}
+        autoCorrect={false}
+        onChangeText={setSearch}
+      />
+      {search.trim() ? (
+        <Matches text={search} />
+      ) : (
+        <>
+          <Row wrap>
+            <Button
+              compact
+              kind="outlined"
+              icon={Upload}
+              label={t('verifier.import')}
+              style={styles.tool}
+              onPress={open.import}
+            />
+            <Button
+              compact
+              kind="outlined"
+              icon={Download}
+              style={styles.tool}
+              {...exportControl}
+            />
+          </Row>
+          <QueryView query={query}>
+            {(coverage) => (
+              <Column>
+                {coverage.map(({ state, rateCount, missingCount }) => (
+                  <ListRow
+                    key={state}
+                    label={STATES.find(({ key }) => key === state)?.name ?? state}
+                    detail={t('verifier.coverage', {
+                      set: formatWhole(rateCount),
+                      all: formatWhole(rateCount + missingCount),
+                    })}
+                    trailing={<MissingChip count={missingCount} />}
+                    onPress={() => open.state(state)}
+                  />
+                ))}
+              </Column>
+            )}
+          </QueryView>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ tool: { flexGrow: 1 } });
