@@ -16,14 +16,12 @@ import { Replies } from '../http/replies';
 import { acceptedLanguage, languageOf } from '../http/translate';
 import { Caller, Public, type Account } from './access';
 import { MeService } from './me.service';
-import { Sessions } from './sessions';
 import { SignInService } from './sign-in.service';
 
 @Controller()
 export class AuthController {
   constructor(
     private readonly signIn: SignInService,
-    private readonly sessions: Sessions,
     private readonly me: MeService,
   ) {}
 
@@ -51,7 +49,7 @@ export class AuthController {
   @Post('auth/sign-out')
   @Replies(null)
   signOut(@Caller() caller: Account): Promise<void> {
-    return this.sessions.revoke(caller);
+    return this.me.signOut(caller);
   }
 
   @Get('me')

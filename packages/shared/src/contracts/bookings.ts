@@ -45,6 +45,16 @@ export const newBooking = z.object({
 });
 export type NewBooking = z.infer<typeof newBooking>;
 
+export const idempotencyKey = z
+  .string()
+  .min(1)
+  .max(200)
+  .optional()
+  .describe('Sending the same key and body again gives the first booking.');
+
+/** The socket's `join`. */
+export const joinRequest = z.object({ bookingId: id });
+
 const stars = z.int().min(1).max(5);
 
 const person = z.object({ name: z.string().nullable(), phone: z.string().nullable() });
