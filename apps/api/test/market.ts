@@ -6,7 +6,7 @@ import { startTestServer, type Person, type TestServer } from './server';
 
 export const PDF = Buffer.from('%PDF-1.4\n%%EOF\n');
 
-/** At the ₹1,000 that `useMarket` sets for every machine. */
+/** At the ₹1,000 that `openMarket` sets for every machine. */
 export const TWO_ACRES = {
   machineType: 'rotavator',
   fieldPolygon: squareField(2),
@@ -97,7 +97,7 @@ class Market {
 }
 
 /** One server for the file. Each test starts an hour on, when earlier drivers and searches have lapsed. */
-export function useMarket(options = {}) {
+export function openMarket(options = {}) {
   const market = new Market();
   beforeAll(async () => {
     market.server = await startTestServer(options);

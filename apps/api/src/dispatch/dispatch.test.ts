@@ -1,11 +1,11 @@
 import { DEFAULT_REGION, SAMPLE_PLACE, squareField } from '@farm/fake-api';
 import { DURATIONS, metresBetween, placeAway, SECOND, toPoint } from '@farm/shared';
 import { describe, expect, test } from 'vitest';
-import { book, kmAway, ok, read, refused, requestIds, step, useMarket } from '../../test/market';
+import { book, kmAway, ok, read, refused, requestIds, step, openMarket } from '../../test/market';
 import { writeBentRoad } from '../../test/road-network';
 import { importRoads } from '../roads/import-roads';
 
-const market = useMarket();
+const market = openMarket();
 
 const outcomes = (replies) => replies.map(({ status, body }) => body.code ?? status).sort();
 
