@@ -1,8 +1,37 @@
-import type { ReactNode } from 'react';
-import { MapCanvas, type MapCanvasProps } from '@/ui/map';
+import { useMemo, type ReactNode } from 'react';
+import { usePlacesInView } from '@/places';
+import {
+  MapCanvas,
+  MapLabel,
+  spacedOut,
+  useViewport,
+  visibleBounds,
+  type MapCanvasProps,
+} from '@/ui/map';
 import { useMapToken } from './use-map-token';
 
-/** The map with its imagery. */
-export function VillageMap(props: Omit<MapCanvasProps, 'token'>): ReactNode {
-  return <MapCanvas {...props} token={useMapToken()} />;
+/** Further out, names would say little and would read much of the place list. */
+const NAMES_FROM_ZOOM = 9.5;
+const MOST_NAMES = 30;
+
+function VillageNames(): ReactNode {
+  const viewport = useViewport();
+  const bounds = useMemo(
+    () => (viewport.zoom >= NAMES_FROM_ZOOM ? visibleBounds(viewport) : null),
+    [viewport],
+  );
+  const villages = usePlacesInView(bounds, MOST_NAMES).map(({ name, at }) => ({ name, position: at }));
+  return spacedOut(villages, viewport, [128, 48]).map(({ name, position }) => (
+    <MapLabel key={`${name} ${position.join()}`} position={position} text={name} quiet />
+  ));
+}
+
+/** The map with its imagery and the names of the villages in view. */
+export function VillageMap({ children, ...props }: Omit<MapCanvasProps, 'token'>): ReactNode {
+  return (
+    <MapCanvas {...props} token={useMapToken()}>
+      <VillageNames />
+      {children}
+    </MapCanvas>
+  );
 }

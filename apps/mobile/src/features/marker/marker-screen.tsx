@@ -1,0 +1,166 @@
+import type { Place } from '@farm/places';
+import { centreOf, type LngLat, type Unit } from '@farm/shared';
+import { cardShadow, colour, radius, space } from '@farm/shared/tokens';
+import { useIsFocused } from 'expo-router';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { draftEdited, homePlaceChosen, useHomePlace } from '@/features/draft';
+import { VillageMap } from '@/features/map/village-map';
+import { onField, type SavedField } from '@/features/saved-fields';
+import { VillageSearch } from '@/features/village-search';
+import { useTranslation } from '@/i18n';
+import { askLocationPermission } from '@/platform/location';
+import { useAppDispatch } from '@/store';
+import { Column, pageWidth } from '@/ui';
+import { Pin, pixelsBetween, type MapHandle, type Viewport } from '@/ui/map';
+import { DrawnMarks } from './drawn-marks';
+import { cleared, placesOf } from './edits';
+import { CONTROL_STRIP, EditControls, TopControls } from './map-controls';
+import { MarkerSheet } from './marker-sheet';
+import { NoLocationSheet } from './no-location-sheet';
+import { crossedSides } from './sides';
+import { useEditor } from './use-editor';
+import { useFocus } from './use-focus';
+import { useStanding } from './use-standing';
+
+/** Further out than this, a finger covers too much land, so a tap zooms in and marks nothing. */
+const MARKING_ZOOM: Record<Unit, number> = { acre: 13, hour: 11, km: 7 };
+const TAP_ZOOM_LEVELS = 3;
+
+/** Until the sheet has been measured. */
+const USUAL_SHEET_HEIGHT = 192;
+const SCALE_STRIP = 28;
+
+export function MarkerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const home = useHomePlace();
+  const editor = useEditor();
+  const { unit, places, draft } = editor;
+  const { focus, fix, isLocating, show, locate } = useFocus(unit, places);
+  const map = useRef<MapHandle>(null);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const [sheetHeight, setSheetHeight] = useState(USUAL_SHEET_HEIGHT);
+  const [open, setOpen] = useState<'search' | 'noLocation' | null>(null);
+
+  const standing = useStanding(useIsFocused(), (at) => show(placesOf(unit, editor.place(at))));
+  const me = standing.fix ?? fix;
+
+  const safe = useSafeAreaInsets();
+  const insets = {
+    top: safe.top + CONTROL_STRIP,
+    right: space.xl,
+    bottom: sheetHeight + SCALE_STRIP + CONTROL_STRIP - space.sm,
+    left: space.xl,
+  };
+  const middle = useMemo(() => {
+    const camera = viewport ?? { centre: centreOf(focus.places), zoom: focus.zoom };
+    return camera.zoom >= MARKING_ZOOM[unit] ? camera.centre : null;
+  }, [viewport, focus, unit]);
+
+  const { corners, pickup, drop } = draft;
+  const shapes = useMemo(() => {
+    if (unit === 'acre') return { field: corners, faults: crossedSides(corners) };
+    return { dashed: placesOf(unit, { corners, pickup, drop }) };
+  }, [unit, corners, pickup, drop]);
+
+  const onPress = (at: LngLat): void => {
+    const zoom = map.current?.look().zoom ?? focus.zoom;
+    if (zoom < MARKING_ZOOM[unit]) {
+      show([at], zoom + TAP_ZOOM_LEVELS);
+      return;
+    }
+    standing.cancel();
+    const placed = placesOf(unit, editor.place(at));
+    // The other end of a trip may be in a village that was left behind.
+    const isOff = (pin: LngLat): boolean => pixelsBetween(pin, at, zoom) > (viewport?.width ?? 0);
+    if (unit === 'km' && placed.some(isOff)) show(placed, zoom);
+  };
+  const onZoom = (levels: number): void => {
+    const camera = map.current?.look();
+    if (camera) show([camera.centre], camera.zoom + levels);
+  };
+  const onStand = async (): Promise<void> => {
+    if ((await askLocationPermission()) === 'granted') standing.start();
+    else setOpen('noLocation');
+  };
+  const onVillage = (place: Place): void => {
+    setOpen(null);
+    show([place.at]);
+    if (!home) dispatch(homePlaceChosen(place));
+  };
+  const onSavedField = (field: SavedField): void => {
+    const edit = onField(field, draft.machineType);
+    editor.change({ ...draft, ...edit });
+    dispatch(draftEdited(edit));
+    show(field.corners);
+  };
+
+  const [top, foot] = [{ paddingTop: safe.top + space.sm }, { paddingBottom: safe.bottom + space.md }];
+  const onSearch = (): void => setOpen('search');
+  return (
+    <View role="main" style={styles.screen}>
+      <VillageMap
+        ref={map}
+        focus={focus}
+        shapes={shapes}
+        insets={insets}
+        footer={sheetHeight}
+        onPress={onPress}
+        onRest={setViewport}
+      >
+        {me && <Pin position={me.position} label={t('marker.you')} sign={PersonStanding} tone="dark" />}
+        <DrawnMarks editor={editor} />
+      </VillageMap>
+      <View style={[styles.controls, top]}>
+        <TopControls
+          isLocating={isLocating}
+          onSearch={onSearch}
+          onLocate={() => void locate().then((found) => found || setOpen('noLocation'))}
+          onZoom={onZoom}
+          onField={places.length === 0 ? onSavedField : undefined}
+        />
+        <EditControls
+          onUndo={editor.undo}
+          onClear={places.length > 0 ? () => editor.change(cleared(unit, draft)) : null}
+          onStand={() => void onStand()}
+        />
+      </View>
+      <Column
+        gap="sm"
+        style={[pageWidth.narrow, styles.sheet, foot]}
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSheetHeight(layout.height)}
+      >
+        <MarkerSheet editor={editor} standing={standing} middle={middle} onSearch={onSearch} />
+      </Column>
+      <VillageSearch
+        visible={open === 'search'}
+        near={middle ?? home?.at ?? null}
+        onPick={onVillage}
+        onClose={() => setOpen(null)}
+      />
+      <NoLocationSheet visible={open === 'noLocation'} onSearch={onSearch} onClose={() => setOpen(null)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colour.mint },
+  controls: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingBottom: SCALE_STRIP,
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    maxHeight: '50%',
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colour.page,
+    boxShadow: cardShadow,
+  },
+});

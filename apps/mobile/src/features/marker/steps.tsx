@@ -1,0 +1,105 @@
+// What the sheet says while the farmer still has something to do on the map.
+import { colour, size } from '@farm/shared/tokens';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { Button, Column, Row, Text } from '@/ui';
+import { MachineDrawing } from '@/ui/machines/machine-drawing';
+import { DROP_BADGE, PICKUP_BADGE, PinBadge } from '@/ui/map';
+import { removeCorner } from './edits';
+import type { Editor } from './use-editor';
+import type { Standing } from './use-standing';
+
+interface PromptProps {
+  picture: ReactNode;
+  text: string;
+  detail?: string | null;
+}
+
+export function Prompt({ picture, text, detail }: PromptProps): ReactNode {
+  return (
+    <Row gap="md" style={styles.prompt}>
+      {picture}
+      <Column grow role="status" aria-live="polite">
+        <Text variant="strong">{text}</Text>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+    </Row>
+  );
+}
+
+/** Asks for the next tap, beside a picture of the pin that it will place. */
+export function NextTap({ editor, detail }: { editor: Editor; detail?: string | null }): ReactNode {
+  const { t } = useTranslation();
+  const { unit, target, draft } = editor;
+  const machine = <MachineDrawing machineType={draft.machineType} size={size.target} />;
+  const step = (): Omit<PromptProps, 'detail'> => {
+    if (unit === 'hour') return { picture: machine, text: t('marker.tapSite') };
+    if (target === 'pickup') {
+      return { picture: <PinBadge {...PICKUP_BADGE} large />, text: t('marker.tapPickup') };
+    }
+    if (target === 'drop') {
+      return { picture: <PinBadge {...DROP_BADGE} large />, text: t('marker.tapDrop') };
+    }
+    const number = (target ?? draft.corners.length) + 1;
+    const picture = <PinBadge sign={String(number)} large />;
+    if (target !== null) return { picture, text: t('marker.moveCorner', { number }) };
+    if (number > 1) return { picture, text: t('marker.tapNextCorner') };
+    return { picture: machine, text: t('marker.tapCorners') };
+  };
+  return <Prompt {...step()} detail={detail} />;
+}
+
+export function MoveStep({ editor }: { editor: Editor }): ReactNode {
+  const { t } = useTranslation();
+  const { selected, draft } = editor;
+  return (
+    <>
+      <NextTap editor={editor} />
+      <Row>
+        {typeof selected === 'number' && (
+          <Button
+            kind="danger"
+            icon={Trash}
+            label={t('common.delete')}
+            compact
+            grow
+            onPress={() => editor.change(removeCorner(draft, selected))}
+          />
+        )}
+        <Button kind="outlined" label={t('common.done')} compact grow onPress={() => editor.select(null)} />
+      </Row>
+    </>
+  );
+}
+
+export function useAccuracyText({ fix }: Standing): string | null {
+  const { t } = useTranslation();
+  if (!fix || !Number.isFinite(fix.accuracy)) return null;
+  return t('marker.gpsAccuracy', { amount: Math.ceil(fix.accuracy) });
+}
+
+export function GpsStep({ standing }: { standing: Standing }): ReactNode {
+  const { t } = useTranslation();
+  const { cancel, settle } = standing;
+  return (
+    <>
+      <Prompt
+        picture={<ActivityIndicator aria-hidden size="large" color={colour.leaf} />}
+        text={t('marker.gpsWaiting')}
+        detail={useAccuracyText(standing)}
+      />
+      <Row>
+        <Button kind="outlined" label={t('common.cancel')} compact grow onPress={cancel} />
+        {settle && <Button kind="outlined" label={t('marker.gpsSettle')} compact grow onPress={settle} />}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ prompt: { minHeight: size.target } });
