@@ -72,7 +72,7 @@ export function TopControls(props: TopControlsProps): ReactNode {
       </Row>
       <Row top style={[styles.through, styles.end]}>
         {onField && fields.length > 0 && (
-          <ScrollView horizontal contentContainerStyle={styles.fields}>
+          <ScrollView horizontal style={styles.shelf} contentContainerStyle={styles.fields}>
             {fields.map((field) => (
               <Chip key={field.id} icon={LandPlot} label={field.name} onPress={() => onField(field)} />
             ))}
@@ -97,7 +97,7 @@ interface EditControlsProps {
 export function EditControls({ onUndo, onClear, onStand }: EditControlsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row spread style={[pageWidth.narrow, styles.strip]}>
+    <Row spread testID="marker-tools" style={[pageWidth.narrow, styles.strip]}>
       <Row style={styles.through}>
         {onUndo && <IconButton kind="floating" icon={Undo2} label={t('marker.undo')} onPress={onUndo} />}
         {onClear && <IconButton kind="floating" icon={Trash} label={t('marker.clear')} onPress={onClear} />}
@@ -122,5 +122,6 @@ const styles = StyleSheet.create({
     backgroundColor: colour.page,
     boxShadow: cardShadow,
   },
+  shelf: { flexGrow: 0, marginRight: 'auto' },
   fields: { gap: space.sm },
 });

@@ -3,6 +3,7 @@ import { colour, space } from '@farm/shared/tokens';
 import {
   useCallback,
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useMemo,
   useState,
@@ -38,6 +39,7 @@ export interface MapCanvasProps {
   footer?: number;
   /** Without this the map is a picture, and lets the page scroll over it. */
   onPress?: (place: LngLat) => void;
+  /** Its centre is the middle of the uncovered part. */
   onRest?: (viewport: Viewport) => void;
   ref?: Ref<MapHandle>;
   /** Pins and labels. */
@@ -87,7 +89,8 @@ function SizedMap(props: MapCanvasProps & { size: Size; onFail: () => void }): R
   const features = useMemo(() => featuresOf(shapes), [shapes]);
   const isStill = useReducedMotion();
 
-  useEffect(() => onRest?.(viewport), [onRest, viewport]);
+  const report = useEffectEvent((at: Viewport) => onRest?.({ ...at, centre: middleOf(at, insets) }));
+  useEffect(() => report(viewport), [viewport]);
   useImperativeHandle(ref, () => ({
     look: () => ({ centre: middleOf(present(), insets), zoom: present().zoom }),
   }));
