@@ -1,5 +1,12 @@
 // Drives the Field Marker with real taps, in any language. Only the camera is set directly.
-import { measureSite, metresBetween, SQUARE_METRES_PER_ACRE, toPoint, toPolygon, type LngLat } from '@farm/shared';
+import {
+  measureSite,
+  metresBetween,
+  SQUARE_METRES_PER_ACRE,
+  toPoint,
+  toPolygon,
+  type LngLat,
+} from '@farm/shared';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 export interface Pixel {
@@ -106,7 +113,10 @@ async function frame(page: Page, metres: number, at?: LngLat) {
 }
 
 /** Taps the four corners of a field of exactly `acres`, around `at` or where the map opened. */
-export async function drawField(page: Page, { acres = 2, at }: { acres?: number; at?: LngLat } = {}) {
+export async function drawField(
+  page: Page,
+  { acres = 2, at }: { acres?: number; at?: LngLat } = {},
+) {
   const { middle, pixels } = await frame(page, Math.sqrt(acres * SQUARE_METRES_PER_ACRE), at);
   // Taps land on whole pixels, so the nearly square shapes are tried until one has the right area.
   const nudges = Array.from({ length: 25 }, (_, index) => index - 12);
@@ -129,11 +139,17 @@ export async function drawField(page: Page, { acres = 2, at }: { acres?: number;
 export async function placePins(page: Page, { km = 5, at }: { km?: number; at?: LngLat } = {}) {
   const { middle, pixels } = await frame(page, km * 2000, at);
   const drops = [0, 1, -1].flatMap((down) =>
-    [0, 4, 8, 12, 16].map((right) => ({ x: middle.x + right, y: middle.y + Math.round(pixels / 2) + down })),
+    [0, 4, 8, 12, 16].map((right) => ({
+      x: middle.x + right,
+      y: middle.y + Math.round(pixels / 2) + down,
+    })),
   );
   const [pickup, ...ends] = await placesAt(page, [middle, ...drops]);
   const chosen = ends.findIndex((drop) => {
-    const { measure, problem } = measureSite('trolley', { pickup: toPoint(pickup!), drop: toPoint(drop) });
+    const { measure, problem } = measureSite('trolley', {
+      pickup: toPoint(pickup!),
+      drop: toPoint(drop),
+    });
     return (measure?.quantity ?? problem?.params?.quantity) === km;
   });
   expect(chosen, `a trip of ${km} km`).not.toBe(-1);

@@ -20,7 +20,10 @@ function VillageNames(): ReactNode {
     () => (viewport.zoom >= NAMES_FROM_ZOOM ? visibleBounds(viewport) : null),
     [viewport],
   );
-  const villages = usePlacesInView(bounds, MOST_NAMES).map(({ name, at }) => ({ name, position: at }));
+  const villages = usePlacesInView(bounds, MOST_NAMES).map(({ name, at }) => ({
+    name,
+    position: at,
+  }));
   return spacedOut(villages, viewport, [128, 48]).map(({ name, position }) => (
     <MapLabel key={`${name} ${position.join()}`} position={position} text={name} quiet />
   ));

@@ -74,13 +74,28 @@ export function TopControls(props: TopControlsProps): ReactNode {
         {onField && fields.length > 0 && (
           <ScrollView horizontal style={styles.shelf} contentContainerStyle={styles.fields}>
             {fields.map((field) => (
-              <Chip key={field.id} icon={LandPlot} label={field.name} onPress={() => onField(field)} />
+              <Chip
+                key={field.id}
+                icon={LandPlot}
+                label={field.name}
+                onPress={() => onField(field)}
+              />
             ))}
           </ScrollView>
         )}
         <Column gap="sm" style={styles.through}>
-          <IconButton kind="floating" icon={Plus} label={t('marker.zoomIn')} onPress={() => onZoom(1)} />
-          <IconButton kind="floating" icon={Minus} label={t('marker.zoomOut')} onPress={() => onZoom(-1)} />
+          <IconButton
+            kind="floating"
+            icon={Plus}
+            label={t('marker.zoomIn')}
+            onPress={() => onZoom(1)}
+          />
+          <IconButton
+            kind="floating"
+            icon={Minus}
+            label={t('marker.zoomOut')}
+            onPress={() => onZoom(-1)}
+          />
         </Column>
       </Row>
     </Column>
@@ -99,8 +114,12 @@ export function EditControls({ onUndo, onClear, onStand }: EditControlsProps): R
   return (
     <Row spread testID="marker-tools" style={[pageWidth.narrow, styles.strip]}>
       <Row style={styles.through}>
-        {onUndo && <IconButton kind="floating" icon={Undo2} label={t('marker.undo')} onPress={onUndo} />}
-        {onClear && <IconButton kind="floating" icon={Trash} label={t('marker.clear')} onPress={onClear} />}
+        {onUndo && (
+          <IconButton kind="floating" icon={Undo2} label={t('marker.undo')} onPress={onUndo} />
+        )}
+        {onClear && (
+          <IconButton kind="floating" icon={Trash} label={t('marker.clear')} onPress={onClear} />
+        )}
       </Row>
       <Pill icon={Footprints} label={t('marker.markHere')} onPress={onStand} />
     </Row>

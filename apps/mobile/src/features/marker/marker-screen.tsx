@@ -98,7 +98,10 @@ export function MarkerScreen(): ReactNode {
     show(field.corners);
   };
 
-  const [top, foot] = [{ paddingTop: safe.top + space.sm }, { paddingBottom: safe.bottom + space.md }];
+  const [top, foot] = [
+    { paddingTop: safe.top + space.sm },
+    { paddingBottom: safe.bottom + space.md },
+  ];
   const onSearch = (): void => setOpen('search');
   return (
     <View role="main" style={styles.screen}>
@@ -111,7 +114,9 @@ export function MarkerScreen(): ReactNode {
         onPress={onPress}
         onRest={setViewport}
       >
-        {me && <Pin position={me.position} label={t('marker.you')} sign={PersonStanding} tone="dark" />}
+        {me && (
+          <Pin position={me.position} label={t('marker.you')} sign={PersonStanding} tone="dark" />
+        )}
         <DrawnMarks editor={editor} />
       </VillageMap>
       <View style={[styles.controls, top]}>
@@ -131,7 +136,9 @@ export function MarkerScreen(): ReactNode {
       <Column
         gap="sm"
         style={[pageWidth.narrow, styles.sheet, foot]}
-        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSheetHeight(layout.height)}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.height > 0 && setSheetHeight(layout.height)
+        }
       >
         <MarkerSheet editor={editor} standing={standing} middle={middle} onSearch={onSearch} />
       </Column>
@@ -141,7 +148,11 @@ export function MarkerScreen(): ReactNode {
         onPick={onVillage}
         onClose={() => setOpen(null)}
       />
-      <NoLocationSheet visible={open === 'noLocation'} onSearch={onSearch} onClose={() => setOpen(null)} />
+      <NoLocationSheet
+        visible={open === 'noLocation'}
+        onSearch={onSearch}
+        onClose={() => setOpen(null)}
+      />
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { districtOf } from '@farm/places/districts';
 import { LIMITS, type LngLat } from '@farm/shared';
 import { colour, radius, size, space } from '@farm/shared/tokens';
 import { router } from 'expo-router';
@@ -7,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { placeName } from '@/features/booking/place-name';
 import { PlaceSheet, useQuoteOf, type DraftQuote } from '@/features/draft';
 import { AvailabilityNote } from '@/features/rates';
 import { useTranslation, useWords } from '@/i18n';
@@ -20,12 +20,6 @@ import type { Standing } from './use-standing';
 
 const MARKS_NEEDED = { acre: LIMITS.minCorners, km: 2, hour: 1 } as const;
 
-function usePlaceName(village: string | undefined, region: string | undefined): string | null {
-  const { t } = useTranslation();
-  const district = region && districtOf(region)?.name;
-  return village && district ? t('home.place', { village, district }) : null;
-}
-
 /** Why a good shape still cannot be booked. Near a border, the other district may have a rate. */
 function obstacleOf({ pricing: { status }, place }: DraftQuote): 'no_service' | 'no_rate' | null {
   if (status === 'no_service') return status;
@@ -36,7 +30,10 @@ function BeforeMarking({ editor, middle }: { editor: Editor; middle: LngLat }): 
   const place = useLocated(middle).located?.place;
   return (
     <>
-      <NextTap editor={editor} detail={usePlaceName(place?.name, place?.region)} />
+      <NextTap
+        editor={editor}
+        detail={place && placeName({ village: place.name, region: place.region })}
+      />
       <AvailabilityNote machineType={editor.draft.machineType} at={middle} />
     </>
   );
@@ -59,13 +56,17 @@ function Fault({ editor, quote }: { editor: Editor; quote: DraftQuote }): ReactN
 function PlaceRow({ quote }: { quote: DraftQuote }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const name = usePlaceName(quote.place?.village, quote.place?.region);
+  const name = quote.place && placeName(quote.place);
   const obstacle = obstacleOf(quote);
   if (obstacle) return <Note tone="danger">{t(`refusals.${obstacle}`)}</Note>;
   if (!name) return <View style={styles.place} />;
   return (
     <>
-      <Touchable label={`${name}. ${t('quote.editPlace')}`} style={styles.place} onPress={() => setOpen(true)}>
+      <Touchable
+        label={`${name}. ${t('quote.editPlace')}`}
+        style={styles.place}
+        onPress={() => setOpen(true)}
+      >
         <Icon icon={MapPin} tone="green" />
         <Text variant="label" numberOfLines={2} grow>
           {name}
@@ -96,7 +97,8 @@ export function MarkerSheet({ editor, standing, middle, onSearch }: MarkerSheetP
   const content = (): ReactNode => {
     if (standing.waiting) return <GpsStep standing={standing} />;
     if (selected !== null) return <MoveStep editor={editor} />;
-    if (isLost) return <Prompt picture={<IconDisc icon={MapPin} />} text={t('marker.findVillage')} />;
+    if (isLost)
+      return <Prompt picture={<IconDisc icon={MapPin} />} text={t('marker.findVillage')} />;
     if (middle && places.length === 0) return <BeforeMarking editor={editor} middle={middle} />;
     const isEnough = places.length >= MARKS_NEEDED[unit];
     if (isEnough && !measure) return <Fault editor={editor} quote={quote} />;
@@ -120,7 +122,11 @@ export function MarkerSheet({ editor, standing, middle, onSearch }: MarkerSheetP
       ) : (
         <Button
           testID="marker-next"
-          label={pricing.price ? t('marker.nextWithTotal', { total: pricing.price.total }) : t('common.next')}
+          label={
+            pricing.price
+              ? t('marker.nextWithTotal', { total: pricing.price.total })
+              : t('common.next')
+          }
           disabled={!measure || obstacleOf(quote) !== null}
           onPress={() => router.navigate('/quote')}
         />

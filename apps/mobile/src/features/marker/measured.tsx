@@ -19,8 +19,20 @@ function HourButtons({ hours }: { hours: number }): ReactNode {
   const add = (step: number): void => void dispatch(draftEdited({ hours: hours + step }));
   return (
     <>
-      <IconButton kind="sunken" icon={Minus} label={t('marker.fewerHours')} disabled={hours <= min} onPress={() => add(-1)} />
-      <IconButton kind="sunken" icon={Plus} label={t('marker.moreHours')} disabled={hours >= max} onPress={() => add(1)} />
+      <IconButton
+        kind="sunken"
+        icon={Minus}
+        label={t('marker.fewerHours')}
+        disabled={hours <= min}
+        onPress={() => add(-1)}
+      />
+      <IconButton
+        kind="sunken"
+        icon={Plus}
+        label={t('marker.moreHours')}
+        disabled={hours >= max}
+        onPress={() => add(1)}
+      />
     </>
   );
 }
@@ -32,7 +44,11 @@ interface MeasuredProps {
 }
 
 /** The quantity that will be priced, with the controls that change it. */
-export function Measured({ editor, measure: { quantity, unit }, region }: MeasuredProps): ReactNode {
+export function Measured({
+  editor,
+  measure: { quantity, unit },
+  region,
+}: MeasuredProps): ReactNode {
   const { t } = useTranslation();
   const words = useWords();
   const { draft, change } = editor;
@@ -53,7 +69,12 @@ export function Measured({ editor, measure: { quantity, unit }, region }: Measur
         ) : null}
       </Column>
       {unit === 'km' && (
-        <IconButton kind="sunken" icon={ArrowLeftRight} label={t('marker.swap')} onPress={() => change(swapPins(draft))} />
+        <IconButton
+          kind="sunken"
+          icon={ArrowLeftRight}
+          label={t('marker.swap')}
+          onPress={() => change(swapPins(draft))}
+        />
       )}
       {unit === 'hour' && <HourButtons hours={quantity} />}
     </Row>

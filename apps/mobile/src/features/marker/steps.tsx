@@ -72,7 +72,13 @@ export function MoveStep({ editor }: { editor: Editor }): ReactNode {
             onPress={() => editor.change(removeCorner(draft, selected))}
           />
         )}
-        <Button kind="outlined" label={t('common.done')} compact grow onPress={() => editor.select(null)} />
+        <Button
+          kind="outlined"
+          label={t('common.done')}
+          compact
+          grow
+          onPress={() => editor.select(null)}
+        />
       </Row>
     </>
   );
@@ -96,7 +102,9 @@ export function GpsStep({ standing }: { standing: Standing }): ReactNode {
       />
       <Row>
         <Button kind="outlined" label={t('common.cancel')} compact grow onPress={cancel} />
-        {settle && <Button kind="outlined" label={t('marker.gpsSettle')} compact grow onPress={settle} />}
+        {settle && (
+          <Button kind="outlined" label={t('marker.gpsSettle')} compact grow onPress={settle} />
+        )}
       </Row>
     </>
   );

@@ -36,7 +36,10 @@ interface Framing {
  */
 export function useFocus(unit: Unit, marked: readonly LngLat[]): Framing {
   const home = useHomePlace();
-  const around = (places: readonly LngLat[], zoom = WORKING_ZOOM[unit]): Focus => ({ places, zoom });
+  const around = (places: readonly LngLat[], zoom = WORKING_ZOOM[unit]): Focus => ({
+    places,
+    zoom,
+  });
   const [opening] = useState(() => {
     if (marked.length > 0) return around(marked);
     return home ? around([home.at]) : ALL_INDIA;

@@ -1,10 +1,10 @@
 import { metresBetween, placeAway } from '@farm/shared';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
+import { DriverPin, MapCanvas, PinButton } from '.';
 import { renderPart } from '../../../test/app';
 import { layOutMap, nativeViews, shapesDrawn, tapMap } from '../../../test/map';
 import { shifted } from './camera';
-import { DriverPin, MapCanvas, PinButton } from '.';
 
 const HERE = [74.4, 18.9];
 const FIELD = [0, 90, 180, 270].map((bearing) => placeAway(HERE, bearing, 60));
@@ -44,7 +44,9 @@ it('lays the imagery over the grid and under the field', async () => {
   const layers = screen.UNSAFE_root.findAll(({ type }) => /^RNMBX\w+Layer$/.test(type));
   expect(layers.map(({ props }) => props.id).slice(0, 3)).toEqual(['grid', 'imagery', 'field']);
   expect(nativeViews('RNMBXRasterSource')[0].props.tileUrlTemplates[0]).toContain('pk.test');
-  expect(screen.getByTestId('map-scale', { includeHiddenElements: true })).toHaveTextContent('50 m');
+  expect(screen.getByTestId('map-scale', { includeHiddenElements: true })).toHaveTextContent(
+    '50 m',
+  );
 });
 
 it('mounts no Mapbox view without a token, and says that the map did not load', async () => {
@@ -69,7 +71,10 @@ it('reports taps, and takes no gestures when nothing listens', async () => {
   await tapMap(HERE);
   expect(onPress).toHaveBeenCalledWith(HERE);
   await screen.rerenderAsync(map());
-  expect(screen.getByTestId('map').props).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
+  expect(screen.getByTestId('map').props).toMatchObject({
+    scrollEnabled: false,
+    zoomEnabled: false,
+  });
 });
 
 it('moves for a new focus, and not for controls that grow', async () => {
@@ -83,7 +88,9 @@ it('moves for a new focus, and not for controls that grow', async () => {
 
 it('keeps a drag on a pin from the map, and turns it into a place', async () => {
   const onDrag = jest.fn();
-  const pin = <PinButton position={HERE} sign="1" label="Corner 1" onPress={jest.fn()} onDrag={onDrag} />;
+  const pin = (
+    <PinButton position={HERE} sign="1" label="Corner 1" onPress={jest.fn()} onDrag={onDrag} />
+  );
   await show({ children: pin });
   expect(nativeViews('RNMBXMarkerView')[0].props.stopGesturePropagation).toBe(true);
 

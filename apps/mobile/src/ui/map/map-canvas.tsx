@@ -89,7 +89,9 @@ function SizedMap(props: MapCanvasProps & { size: Size; onFail: () => void }): R
   const features = useMemo(() => featuresOf(shapes), [shapes]);
   const isStill = useReducedMotion();
 
-  const report = useEffectEvent((at: Viewport) => onRest?.({ ...at, centre: middleOf(at, insets) }));
+  const report = useEffectEvent((at: Viewport) =>
+    onRest?.({ ...at, centre: middleOf(at, insets) }),
+  );
   useEffect(() => report(viewport), [viewport]);
   useImperativeHandle(ref, () => ({
     look: () => ({ centre: middleOf(present(), insets), zoom: present().zoom }),
