@@ -1,7 +1,7 @@
 // Plain JavaScript, because it runs before anything is installed.
 import { spawnSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { readFileSync, statSync } from 'node:fs';
+import { delimiter, join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('..', import.meta.url));
@@ -11,6 +11,9 @@ const { packageManager } = JSON.parse(readFileSync(join(root, 'package.json'), '
 
 const settings = {
   PATH: [join(root, 'tools/node_modules/.bin'), process.env.PATH].join(delimiter),
+  // Turborepo sees a setting's value, but not the file that it names.
+  PLACES_CSV_CHANGED:
+    PLACES_CSV && String(statSync(resolve(root, PLACES_CSV), { throwIfNoEntry: false })?.mtimeMs),
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   TURBO_TELEMETRY_DISABLED: '1',
