@@ -21,7 +21,8 @@ export function openSocket(onTurnedAway: () => void): () => void {
   // Events sent before this moment were missed, on a first connection as on a later one.
   const onConnect = (): void => void store.dispatch(resumed());
 
-  const onDown = (): void => {
+  const onDown = (reason: string | Error): void => {
+    if (reason === 'io client disconnect') return;
     if (socket.active) {
       if (selectConnection(store.getState()) === 'online') void probeServer();
       return;
@@ -32,14 +33,15 @@ export function openSocket(onTurnedAway: () => void): () => void {
     retry = setTimeout(() => socket.connect(), SLOWEST_RETRY);
   };
 
-  // Reopening skips the rest of the backoff once the server is known to be back.
+  // A socket that lost its network looks open until it times out, and one that is waiting to retry
+  // may wait long. So it is closed with the network, and opened as soon as the server is back.
   const stopListening = startListening({
-    predicate: (_, state, before) =>
-      selectConnection(state) === 'online' && selectConnection(before) !== 'online',
-    effect: () => {
-      if (socket.connected) return;
+    predicate: (_, state, before) => selectConnection(state) !== selectConnection(before),
+    effect: (_, { getState }) => {
+      const connection = selectConnection(getState());
+      if (connection === 'unreachable' || (connection === 'online' && socket.connected)) return;
       socket.disconnect();
-      socket.connect();
+      if (connection === 'online') socket.connect();
     },
   });
 

@@ -5,6 +5,7 @@ import { api, currentToken, setToken } from '@/api';
 import { selectChosenLanguage } from '@/features/language/language-slice';
 import { showLanguage } from '@/i18n';
 import { deviceLanguage } from '@/platform/device-language';
+import { discardAllFiles } from '@/platform/files';
 import { readToken, writeToken } from '@/platform/token-storage';
 import {
   flushSavedState,
@@ -28,6 +29,7 @@ startListening({
     setToken(null);
     dispatch(api.util.resetApiState());
     await writeToken(null);
+    discardAllFiles();
   },
 });
 

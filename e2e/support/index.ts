@@ -1,0 +1,79 @@
+import { SAMPLE_PLACE } from '@farm/fake-api';
+import type { Language, LngLat } from '@farm/shared';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { PHONE } from './screenshots';
+import { startSeedableServer, type Person, type Server } from './server';
+
+export { DEFAULT_REGION, SAMPLE_PLACE, squareField } from '@farm/fake-api';
+export { expect } from '@playwright/test';
+export { PHONE, SMALL_PHONE, shoot } from './screenshots';
+export { LICENCE_PHOTO, type Person, type Server } from './server';
+export { stringsIn } from './strings';
+
+interface PhoneOptions {
+  /** Within the app, such as `/booking/1234`. */
+  path?: string;
+  /** The phone's language, and also the app's for a signed-in person. */
+  language?: Language;
+  /** Where the phone is. Null denies the location permission. */
+  at?: LngLat | null;
+  viewport?: { width: number; height: number };
+  timezoneId?: string;
+}
+
+interface Fixtures {
+  /** Extra settings for the server, through `test.use`. */
+  serverEnv: Record<string, string>;
+  server: Server;
+  /** Opens the app on a phone of its own, signed in as this person, or newly installed for null. */
+  open: (person: Person | null, options?: PhoneOptions) => Promise<Page>;
+}
+
+/** What the app has in storage after this person has chosen a language and signed in. */
+async function storageOf(person: Person, language: Language) {
+  const user = await person.api('PATCH /me', { language });
+  const saved = (slice: string, lifetime: string, state: object) => ({
+    name: `state:${slice}`,
+    value: JSON.stringify({ version: 1, lifetime, state }),
+  });
+  return [
+    { name: 'session-token', value: person.token },
+    saved('language', 'device', { chosen: language }),
+    saved('session', 'person', { user, ownerId: user.id }),
+  ];
+}
+
+export const test = base.extend<Fixtures>({
+  serverEnv: [{}, { option: true }],
+
+  server: async ({ serverEnv }, provide) => {
+    const server = await startSeedableServer(serverEnv);
+    await provide(server);
+    await server.close();
+  },
+
+  open: async ({ browser, server }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const uncaught: string[] = [];
+    await provide(async (person, options = {}) => {
+      const { path = '/', language = 'en', at = SAMPLE_PLACE, ...device } = options;
+      const localStorage = person ? await storageOf(person, language) : [];
+      const context = await browser.newContext({
+        baseURL: server.url,
+        locale: `${language}-IN`,
+        viewport: PHONE,
+        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+        permissions: at ? ['geolocation'] : [],
+        geolocation: at ? { longitude: at[0], latitude: at[1], accuracy: 5 } : undefined,
+        ...device,
+      });
+      contexts.push(context);
+      context.on('weberror', (failure) => uncaught.push(String(failure.error().stack)));
+      const page = await context.newPage();
+      await page.goto(`/app${path}`);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(uncaught, 'errors that the app did not catch').toEqual([]);
+  },
+});
