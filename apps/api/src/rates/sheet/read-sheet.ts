@@ -9,12 +9,14 @@ export const MAX_FAULTS = 20;
 
 export type Reading = { proposals: Proposal[] } | { faults: SheetFault[] };
 
-/** A row with nothing in our columns, or the header again where two sheets were joined. */
+/** A row with nothing in our columns, a total, or the header again where two sheets were joined. */
 function isFiller(cells: readonly string[], { positions, headings }: Layout): boolean {
-  const ours = Object.values(positions);
+  const nameAt = (position: number): string => fold(cells[position] ?? '');
+  const { state, district, machine } = positions;
   return (
-    ours.every((position) => !cells[position]?.trim()) ||
-    [positions.district, positions.machine].every((at) => fold(cells[at] ?? '') === headings[at])
+    Object.values(positions).every((position) => !cells[position]?.trim()) ||
+    /^(grand|sub)?total$/.test([state, district, machine].map(nameAt).join('')) ||
+    [district, machine].every((position) => nameAt(position) === headings[position])
   );
 }
 

@@ -28,6 +28,7 @@ describe('a sheet as people save it', () => {
       "Excel's sep line": `sep=,\n${HEADER}\n${ROW}`,
       'empty rows': `,,,,\n${HEADER}\n\n , ,,,\n${ROW}\n,,,,\n`,
       'a repeated header': `${HEADER}\n${ROW}\n${HEADER}`,
+      'a total': `${HEADER}\n${ROW}\nTotal,,,1250,700`,
       'a trailing comma': `${HEADER}\n${ROW},`,
       'a remark under no heading': `${HEADER}\n${ROW},ask the union`,
       'a note of two lines': `${HEADER},note\n${ROW},"one,\n""two"""`,
