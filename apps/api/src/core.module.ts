@@ -7,6 +7,7 @@ import { Config } from './config/config';
 import { Caches } from './db/caches';
 import { Database } from './db/database';
 import { Sweeps } from './db/sweeps';
+import { Traffic } from './http/traffic';
 import { Log } from './log';
 import { Realtime } from './realtime/realtime';
 import { StatusController } from './status/status.controller';
@@ -39,6 +40,7 @@ export class CoreModule {
       Caches,
       Realtime,
       Sweeps,
+      Traffic,
     ];
     return { module: CoreModule, controllers: [StatusController], providers, exports: providers };
   }

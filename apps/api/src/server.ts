@@ -5,11 +5,13 @@ import type { INestApplication } from '@nestjs/common';
 import { RedisLink } from './adapters/redis-link';
 import { PrintedSms, type Sms } from './adapters/sms';
 import { SignInService } from './auth/sign-in.service';
+import { answerBackup } from './backup/backup';
 import { Clock } from './clock';
 import { loadCertificate } from './config/certificate';
 import { Config, type Environment } from './config/config';
 import { lockDataFolder } from './config/data-folder';
 import type { Db } from './db/database';
+import { migrate } from './db/migrate';
 import { openDatabase } from './db/open-database';
 import { Sweeps } from './db/sweeps';
 import { createApp } from './http/create-app';
@@ -38,9 +40,12 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-function openSms({ onCode }: ServerOptions): Sms {
-  if (onCode) return { sendCode: async (phone, code) => onCode(phone, code), close: () => {} };
-  return new PrintedSms();
+async function openSms({ onCode }: ServerOptions, { smsUrl }: Config, log: Log): Promise<Sms> {
+  if (onCode)
+    return { sendCode: async (phone, code) => onCode(phone, code), close: async () => {} };
+  return smsUrl
+    ? (await import('./adapters/smpp-sms')).SmppSms.open(smsUrl, log)
+    : new PrintedSms();
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
@@ -52,19 +57,26 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   };
 
   try {
-    opened.push(await lockDataFolder(config.dataDir));
+    const lock = await lockDataFolder(config.dataDir);
+    opened.push(() => lock.release());
     const certificate = await loadCertificate(config);
-    const sms = openSms(options);
+    const sms = await openSms(options, config, log);
     opened.push(() => sms.close());
     const redis = await RedisLink.open(config.redisUrl, log);
     opened.push(() => redis.close());
     const database = await openDatabase(config);
     opened.push(() => database.close());
+    await migrate(database);
+    lock.onVisit((visitor) => answerBackup(visitor, database.db, log));
 
     const clock = options.clock ?? new Clock();
     const app = await createApp({ config, clock, log, database, redis, sms }, certificate);
     opened.push(() => app.close());
     await app.init();
+    if (config.metricsPort !== undefined) {
+      const { serveMetrics } = await import('./status/metrics');
+      opened.push(await serveMetrics(app, config.metricsPort, certificate));
+    }
     await app.listen(config.port, config.host).catch((error: Error) => {
       throw new OperatorError(`HOST and PORT cannot be used: ${error.message}`);
     });

@@ -9,8 +9,8 @@ const folder = join(import.meta.dirname, '../dist');
 /** @param {string} file */
 async function compress(file) {
   const bytes = await readFile(file);
-  // The best quality is 30 times slower, which only the code that every launch loads is worth.
-  const params = { [constants.BROTLI_PARAM_QUALITY]: /entry-.*\.js$/.test(file) ? 11 : 6 };
+  // Higher qualities take 30 times as long, for a tenth fewer bytes.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 6 };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
 }

@@ -4,7 +4,7 @@ import type { Language } from '@farm/shared';
 export abstract class Sms {
   abstract sendCode(phone: string, code: string, language: Language): Promise<void>;
 
-  close(): void {}
+  async close(): Promise<void> {}
 }
 
 export class PrintedSms extends Sms {

@@ -29,6 +29,11 @@ const COMMANDS = new Map<string, Command>([
     },
   ],
   ['serve', { run: async () => (await import('./serve')).serve() }],
+  ['backup', { takesFile: true, run: async (file) => (await import('./backups')).backUpTo(file) }],
+  [
+    'restore',
+    { takesFile: true, run: async (file) => (await import('./backups')).restoreFrom(file) },
+  ],
   [
     'roads',
     {

@@ -1,35 +1,21 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@farm/shared';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client, Pool, type ClientConfig, type PoolClient } from 'pg';
 import { OperatorError } from '../operator-error';
-import { Database, DRIZZLE_OPTIONS, type Db, type Listener } from './database';
-import { migrate } from './migrate';
+import {
+  Database,
+  DRIZZLE_OPTIONS,
+  type Db,
+  type Listener,
+  type MigrationSession,
+} from './database';
 
 const POOL_SIZE = 16;
 
 /** A lost connection also fails the query that uses it. An unheard event would end the process. */
 function ignoreLoss(): void {}
-
-async function migrateAlone(connection: ClientConfig): Promise<void> {
-  const client = new Client(connection).on('error', ignoreLoss);
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`DATABASE_URL cannot be reached: ${error.message || error.code}`);
-  });
-  try {
-    await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
-    await client.query('create extension if not exists postgis').catch((error: Error) => {
-      throw new OperatorError(`DATABASE_URL needs the PostGIS extension: ${error.message}`);
-    });
-    await migrate({
-      run: async (statements) => [await client.query(statements)].flat().at(-1)?.rows ?? [],
-      applyMigrations: (config) => applyMigrations(drizzle(client), config),
-    });
-  } finally {
-    await client.end();
-  }
-}
 
 /** Drizzle never returns a pooled connection whose `begin` failed, so outages would empty the pool. */
 function pooled(pool: Pool): Db {
@@ -68,8 +54,25 @@ export class PostgresDatabase extends Database {
       keepAlive: true,
       keepAliveInitialDelayMillis: 10 * SECOND,
     };
-    await migrateAlone(connection);
-    return new PostgresDatabase(connection);
+    const database = new PostgresDatabase(connection);
+    await database.pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
+      throw new OperatorError(`DATABASE_URL cannot be used: ${error.message || error.code}`);
+    });
+    return database;
+  }
+
+  async alone(work: (session: MigrationSession) => Promise<void>): Promise<void> {
+    const client = await this.pool.connect();
+    try {
+      await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
+      await work({
+        runScript: (statements) => client.query(statements),
+        applyMigrations: (migrationsFolder) => migrate(drizzle(client), { migrationsFolder }),
+      });
+    } finally {
+      // Ending the connection ends the lock.
+      client.release(true);
+    }
   }
 
   listen(channel: string, listener: Listener): Promise<void> {

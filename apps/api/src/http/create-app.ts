@@ -13,6 +13,7 @@ import { InputPipe } from './input';
 import { describeApi } from './openapi';
 import { RefusalFilter } from './refusal.filter';
 import { stampReplies } from './stamp-replies';
+import { Traffic } from './traffic';
 import { serveWebApp } from './web-app';
 
 export async function createApp(
@@ -45,6 +46,7 @@ export async function createApp(
   app.useGlobalFilters(filter).useGlobalPipes(new InputPipe());
 
   const fastify = app.getHttpAdapter().getInstance();
+  app.get(Traffic).follow(fastify);
   stampReplies(fastify, clock);
   if (config.webOrigins.length > 0) {
     await fastify.register(cors, {

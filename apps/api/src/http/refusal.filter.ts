@@ -6,11 +6,10 @@ import { Log } from '../log';
 import { Refusal } from './refusal';
 import { languageOf } from './translate';
 
-function sizeLimitOf({ headers }: FastifyRequest): string {
-  const type = headers['content-type']?.toLowerCase() ?? '';
-  if (type.startsWith('multipart/')) return `${LIMITS.licenceBytes / 2 ** 20} MB`;
-  if (type.startsWith('text/csv')) return `${LIMITS.rateSheetBytes / 2 ** 20} MB`;
-  return `${LIMITS.jsonBytes / 2 ** 10} KB`;
+function sizeLimitOf(request: FastifyRequest): string {
+  const isForm = /^multipart\//i.test(request.headers['content-type'] ?? '');
+  const kilobytes = (isForm ? LIMITS.licenceBytes : request.routeOptions.bodyLimit) / 1024;
+  return kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
 }
 
 /** What Nest, Fastify and its plugins refuse before a route sees the request. */

@@ -6,13 +6,16 @@ import type { Clock } from '../clock';
 export function stampReplies(fastify: FastifyInstance, clock: Clock): void {
   let second = 0;
   let date = '';
-  fastify.addHook('onRequest', (_request, reply, done) => {
+  fastify.addHook('onRequest', (request, reply, done) => {
     const now = Math.floor(clock.now() / SECOND);
     if (now !== second) {
       second = now;
       date = new Date(now * SECOND).toUTCString();
     }
-    void reply.header('date', date).header('cache-control', 'no-store');
+    void reply
+      .header('date', date)
+      .header('cache-control', 'no-store')
+      .header('x-request-id', request.id);
     done();
   });
 }

@@ -31,10 +31,12 @@ function tokenOf({ handshake }: UserSocket): string {
 /** The Socket.IO server. A socket lives only as long as its session. */
 @Injectable()
 export class Realtime implements OnModuleInit, OnModuleDestroy {
-  readonly io = new Server<Incoming, ServerEvents>({
+  readonly io: Server<Incoming, ServerEvents> = new Server<Incoming, ServerEvents>({
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBytes,
+    allowRequest: (_request, decide) => decide(null, !this.isStopping),
   });
+  private isStopping = false;
   private readonly handlers = new Map<keyof ClientEvents, Handler<unknown>>();
 
   constructor(
@@ -67,6 +69,7 @@ export class Realtime implements OnModuleInit, OnModuleDestroy {
 
   /** Closes the transports rather than the sockets, which tells clients to reconnect. */
   onModuleDestroy(): void {
+    this.isStopping = true;
     this.io.engine?.close();
   }
 
