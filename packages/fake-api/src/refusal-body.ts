@@ -1,6 +1,6 @@
 import { formatRupees } from '@farm/shared';
 import type { RefusalBody } from '@farm/shared/contracts';
-import refusals from '@farm/shared/locales/en/refusals.json';
+import refusals from '@farm/shared/locales/en/refusals.json' with { type: 'json' };
 import { createInstance } from 'i18next';
 import { Refused } from './world';
 
