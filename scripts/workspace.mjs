@@ -9,6 +9,8 @@ export const root = fileURLToPath(new URL('..', import.meta.url));
 /** @type {{ packageManager: string }} */
 const { packageManager } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
 
+const { PLACES_CSV } = process.env;
+
 const settings = {
   PATH: [join(root, 'tools/node_modules/.bin'), process.env.PATH].join(delimiter),
   // Turborepo sees a setting's value, but not the file that it names.
