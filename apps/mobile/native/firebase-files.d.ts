@@ -1,0 +1,1 @@
+export function firebaseFiles(appFolder: string): { android?: string; ios?: string } | null;
