@@ -2,6 +2,7 @@
 import '@rnmapbox/maps/setup-jest';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import * as mockDevice from './device';
 import { phone as mockPhone } from './phone';
 import * as mockServer from './server';
 
@@ -59,8 +60,8 @@ jest.mock('expo-linking', () => ({
   openSettings: jest.fn(async () => undefined),
 }));
 
-jest.mock('expo-location', () => ({
-  ...jest.requireActual('expo-location'),
-  getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
-  requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
-}));
+jest.mock('expo-location', () => mockDevice.location);
+jest.mock('expo-task-manager', () => mockDevice.taskManager);
+jest.mock('expo-notifications', () => mockDevice.notifications);
+jest.mock('expo-file-system', () => mockDevice.fileSystem);
+jest.mock('expo-document-picker', () => mockDevice.documentPicker);

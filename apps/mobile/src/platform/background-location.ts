@@ -69,5 +69,6 @@ export async function stopReportingPosition(): Promise<void> {
   listener = null;
   latest = null;
   reportedAt = -Infinity;
-  if (await isTaskRegisteredAsync(TASK)) await stopLocationUpdatesAsync(TASK);
+  // It may have been started again while the system was being asked.
+  if ((await isTaskRegisteredAsync(TASK)) && !listener) await stopLocationUpdatesAsync(TASK);
 }

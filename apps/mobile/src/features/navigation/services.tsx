@@ -2,6 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import { useConnection } from '@/api';
 import { useBookingSync } from '@/features/booking/use-booking-sync';
 import { useBookSettling } from '@/features/draft/use-book';
+import { useDuty } from '@/features/driver-duty';
+import { usePush } from '@/features/push/use-push';
 import { refreshUser, selectUser, useChangeMeMutation, useGetMeQuery } from '@/features/session';
 import { useLanguage } from '@/i18n';
 import { openSocket } from '@/realtime';
@@ -24,6 +26,7 @@ export function SignedInServices(): ReactNode {
   const dispatch = useAppDispatch();
   useEffect(() => openSocket(() => void dispatch(refreshUser())), [dispatch]);
   useAccountSync();
+  usePush();
   const role = useAppSelector((state) => selectUser(state)?.role);
   return role === 'farmer' || role === 'driver' ? <BookingServices /> : null;
 }
@@ -36,5 +39,6 @@ function BookingServices(): ReactNode {
 
 /** What runs for as long as that person is a driver. */
 export function DriverServices(): ReactNode {
+  useDuty();
   return null;
 }

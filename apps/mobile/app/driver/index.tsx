@@ -1,0 +1,1 @@
+export { DriverHomeScreen as default } from '@/features/driver-home/driver-home-screen';

@@ -1,0 +1,3 @@
+export { selectOpenJobs, selectQueuedSteps, takeStep, withQueuedSteps } from './jobs';
+export { QueueNotes } from './queue-notes';
+export { keepReplaying, replayQueue } from './replay';
