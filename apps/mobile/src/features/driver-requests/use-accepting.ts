@@ -2,7 +2,7 @@ import type { DriverRequest } from '@farm/shared/contracts';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { asFailure, isRefusal, type Failure } from '@/api';
-import { bookingReceived, selectBooking } from '@/features/booking/bookings-store';
+import { bookingReceived, refreshBooking, selectBooking } from '@/features/booking/bookings-store';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { toast } from '@/ui';
 import { useAcceptRequestMutation } from './requests-api';
@@ -27,7 +27,7 @@ export function useAccepting(): Accepting {
   const dispatch = useAppDispatch();
   const [send] = useAcceptRequestMutation();
   const [latest, setLatest] = useState<Attempt | null>(null);
-  // Only its own driver is given a booking, whether by the reply or, if that is lost, by an event.
+  // Only its own driver is given a booking, so any sight of it is a win, even with the reply lost.
   const wonId = useAppSelector((state) => latest && selectBooking(state, latest.request.id)?.id);
 
   useEffect(() => {
@@ -46,6 +46,7 @@ export function useAccepting(): Accepting {
     const isThis = (now: Attempt | null): boolean => now?.request.id === request.id;
     if (!isRefusal(error) || error.status >= 500) {
       setLatest((now) => (isThis(now) ? { request, failure: asFailure(error) } : now));
+      await dispatch(refreshBooking(request.id));
       return;
     }
     toast.error(error.message);
