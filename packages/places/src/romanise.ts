@@ -24,6 +24,7 @@ const replacesVowel = (letter: number): boolean => letter >= 0x3e && letter <= V
 /** Letters and pairs that the shared table would misread. */
 const EXCEPTIONS: [RegExp, string][] = [
   [/ज्ञ/g, 'ग्य'],
+  [/गढ\u093c?/g, 'गर'],
   [/ற்ற/g, 'த்ர'],
   [/ன்ற/g, 'ந்த்ர'],
   [/റ്റ/g, 'ട'],

@@ -49,7 +49,8 @@ export function skeletonOf(key: string): string {
 /** The cost of one wrong consonant. Likelier slips cost less. */
 export const SLIP = 10;
 /** Added when the typed text is only the start of a name. */
-const UNFINISHED = 4;
+const unfinishedCost = (lettersLeft: number): number =>
+  lettersLeft === 0 ? 0 : Math.min(2 + lettersLeft, 6);
 
 function gapCost(letter: string): number {
   if (letter === UNWRITTEN_VOWEL) return 0;
@@ -110,7 +111,7 @@ export function spellingDistanceFrom(typed: string): (listed: string) => number 
         column[i + 1] = cost;
         if (cost < least) least = cost;
       }
-      if (cost <= limit) best = Math.min(best, cost + (j < listed.length - 1 ? UNFINISHED : 0));
+      if (cost <= limit) best = Math.min(best, cost + unfinishedCost(listed.length - 1 - j));
       if (least > limit && lastLeast + SLIP - 3 > limit) break;
       before = last;
       last = column;

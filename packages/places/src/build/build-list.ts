@@ -1,7 +1,7 @@
 import { readCsvList } from './csv-list';
 import type { ListedPlace } from './listed-place';
 import { pack } from './pack';
-import { readStarterList } from './starter-list';
+import { readStarterList } from './starter/starter-list';
 
 export interface BuiltList {
   places: ListedPlace[];
