@@ -1,5 +1,5 @@
 import { formatRupees, type Price } from '@farm/shared';
-import { colour, radius, space } from '@farm/shared/tokens';
+import { colour, radius, space, typeScale } from '@farm/shared/tokens';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -20,12 +20,12 @@ interface FixedPriceProps {
   variant?: 'compact' | 'line' | 'card' | 'slip';
 }
 
-function Locked({ isSmall }: { isSmall?: boolean }): ReactNode {
+function Locked({ variant }: { variant: 'caption' | 'label' | 'strong' }): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="xs" style={styles.shrink}>
-      <Icon icon={Lock} tone="green" size={isSmall ? 14 : 18} />
-      <Text variant={isSmall ? 'caption' : 'strong'} tone="green">
+      <Icon icon={Lock} tone="green" size={typeScale[variant].fontSize} />
+      <Text variant={variant} tone="green">
         {t('price.fixed')}
       </Text>
     </Row>
@@ -82,7 +82,7 @@ function Workings({ price, isSlip }: { price: Price; isSlip: boolean }): ReactNo
       )}
       <Divider />
       <Row wrap spread style={[styles.tight, isSlip && styles.stacked]}>
-        <Locked />
+        <Locked variant="strong" />
         <Total total={price.total} variant={isSlip ? 'poster' : 'display'} />
       </Row>
       <Row top>
@@ -105,21 +105,21 @@ export function FixedPrice({ price, variant = 'card' }: FixedPriceProps): ReactN
     return (
       <Column style={styles.corner}>
         <Total total={price.total} variant="section" />
-        <Locked isSmall />
+        <Locked variant="caption" />
       </Column>
     );
   }
   const { sum, minimum } = priceWords(price);
   return (
-    <Column style={styles.band}>
-      <Row wrap spread style={styles.tight}>
-        <Locked />
-        <Total total={price.total} variant="title" />
-      </Row>
-      <Text variant="small" tone="green">
-        {minimum ? t('price.minimum') : sum}
-      </Text>
-    </Column>
+    <Row wrap spread style={[styles.band, styles.tight]}>
+      <Column style={styles.sum}>
+        <Locked variant="label" />
+        <Text variant="small" tone="green">
+          {minimum ? t('price.minimum') : sum}
+        </Text>
+      </Column>
+      <Total total={price.total} variant="title" />
+    </Row>
   );
 }
 
@@ -128,10 +128,11 @@ const styles = StyleSheet.create({
   struck: { textDecorationLine: 'line-through' },
   shrink: { flexShrink: 1, maxWidth: '100%' },
   tight: { rowGap: 0 },
-  stacked: { flexDirection: 'column' },
-  corner: { alignItems: 'flex-end', maxWidth: '100%' },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap' },
+  sum: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  corner: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' },
   band: {
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.input,
     backgroundColor: colour.mint,

@@ -1,6 +1,7 @@
 import { outlineOf } from '@farm/shared';
 import type { Booking } from '@farm/shared/contracts';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useServerNow } from '@/api';
 import { useWords } from '@/i18n';
 import { Column, Row, Text } from '@/ui';
@@ -10,26 +11,28 @@ import { placeName } from './place-name';
 
 interface BookingSummaryProps {
   booking: Booking;
-  pictureSize?: number;
+  /** Shows a field's own shape, large, in place of the machine. */
+  outlined?: boolean;
 }
 
-/** What was booked, where and when. The picture is the field's own shape when there is one. */
-export function BookingSummary({ booking, pictureSize = 56 }: BookingSummaryProps): ReactNode {
+/** What was booked, where and when. */
+export function BookingSummary({ booking, outlined }: BookingSummaryProps): ReactNode {
   const words = useWords();
   const now = useServerNow();
   const { machineType, fieldPolygon, quantity, unit } = booking;
   const place = placeName(booking);
   return (
     <Row top gap="md">
-      {fieldPolygon ? (
-        <FieldOutline outline={outlineOf(fieldPolygon.coordinates[0])} size={pictureSize} />
+      {outlined && fieldPolygon ? (
+        <FieldOutline outline={outlineOf(fieldPolygon.coordinates[0])} size={96} />
       ) : (
-        <MachineDrawing machineType={machineType} size={pictureSize} />
+        <MachineDrawing machineType={machineType} size={56} />
       )}
       <Column grow>
-        <Text variant="strong">
-          {words.machine(machineType)} · {words.quantity(quantity, unit)}
-        </Text>
+        <Row wrap style={styles.title}>
+          <Text variant="strong">{words.machine(machineType)}</Text>
+          <Text>{words.quantity(quantity, unit)}</Text>
+        </Row>
         {place ? (
           <Text variant="small" tone="muted">
             {place}
@@ -42,3 +45,5 @@ export function BookingSummary({ booking, pictureSize = 56 }: BookingSummaryProp
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ title: { rowGap: 0 } });

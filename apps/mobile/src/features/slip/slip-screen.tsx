@@ -27,7 +27,7 @@ function Slip({ booking, isFarmer }: StageProps): ReactNode {
       subtitle={t('price.slip.reference', { reference: bookingReference(booking.id) })}
       footer={<Button icon={Share2} label={t('price.slip.share')} onPress={share} />}
     >
-      <BookingSummary booking={booking} pictureSize={96} />
+      <BookingSummary booking={booking} outlined />
       <FixedPrice price={booking} variant="slip" />
       <Column>
         {slipFacts(booking).map((fact) => (

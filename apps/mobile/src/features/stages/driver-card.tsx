@@ -1,10 +1,24 @@
 import type { Booking } from '@farm/shared/contracts';
+import { space } from '@farm/shared/tokens';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Star from 'lucide-react-native/icons/star';
+import Tractor from 'lucide-react-native/icons/tractor';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { PersonRow } from '@/features/booking/person-row';
 import { useTranslation } from '@/i18n';
-import { Row, StatusChip } from '@/ui';
+import { Icon, Row, Text, type IconShape } from '@/ui';
+
+function Fact({ icon, text, tone }: { icon: IconShape; text: string; tone?: 'green' }): ReactNode {
+  return (
+    <Row gap="xs" style={styles.fact}>
+      <Icon icon={icon} size={16} tone={tone} />
+      <Text variant="label" tone={tone}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
 
 export function DriverCard({ driver }: { driver: NonNullable<Booking['driver']> }): ReactNode {
   const { t } = useTranslation();
@@ -13,11 +27,13 @@ export function DriverCard({ driver }: { driver: NonNullable<Booking['driver']> 
     ratingCount > 0 ? `${ratingAvg.toFixed(1)} (${ratingCount})` : t('tracking.newDriver');
   return (
     <PersonRow side="driver" person={driver}>
-      <Row wrap>
-        {isVerified && <StatusChip tone="green" icon={BadgeCheck} label={t('tracking.verified')} />}
-        <StatusChip tone="gold" icon={Star} label={rating} />
-        <StatusChip tone="neutral" label={vehicleReg} />
+      <Row wrap gap="md" style={styles.facts}>
+        {isVerified && <Fact icon={BadgeCheck} text={t('tracking.verified')} tone="green" />}
+        <Fact icon={Star} text={rating} />
+        <Fact icon={Tractor} text={vehicleReg} />
       </Row>
     </PersonRow>
   );
 }
+
+const styles = StyleSheet.create({ fact: { maxWidth: '100%' }, facts: { rowGap: space.xs } });

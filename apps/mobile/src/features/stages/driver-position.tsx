@@ -56,7 +56,7 @@ export function DriverPosition({ booking }: { booking: Booking }): ReactNode {
           <Freshness at={Date.parse(location.at)} />
         </Row>
       )}
-      <SiteMap site={booking} routeLine={booking.routeLine} driver={driver} height={200} />
+      <SiteMap site={booking} routeLine={booking.routeLine} driver={driver} height={180} />
       {isOnTheWay && location?.isLive === false && (
         <Text variant="small" tone="muted">
           {t('tracking.notLive')}

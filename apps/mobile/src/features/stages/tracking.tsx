@@ -31,8 +31,8 @@ export function Tracking({ booking }: { booking: Booking }): ReactNode {
       </Text>
       {booking.hasProblem && <Note tone="danger">{t('tracking.problem')}</Note>}
       {booking.status === 'in_progress' && <WorkProgress booking={booking} />}
-      {booking.driver && <DriverCard driver={booking.driver} />}
       <DriverPosition booking={booking} />
+      {booking.driver && <DriverCard driver={booking.driver} />}
       <Card>
         <BookingSummary booking={booking} />
         <Text variant="small" tone="muted">
