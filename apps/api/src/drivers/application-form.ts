@@ -21,19 +21,24 @@ export const APPLICATION_FORM: ApiBodyOptions = {
   },
 };
 
+async function readParts(request: FastifyRequest): Promise<Map<string, unknown>> {
+  const parts = new Map<string, unknown>();
+  for await (const part of request.parts()) {
+    parts.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
+  }
+  return parts;
+}
+
 export async function readApplicationForm(
   request: FastifyRequest,
 ): Promise<{ application: DriverApplication; licence: Buffer | null }> {
-  if (!request.isMultipart()) throw new Refusal('bad_input', { field: 'Content-Type' });
-  const fields = new Map<string, unknown>();
-  let licence: Buffer | null = null;
-  for await (const part of request.parts()) {
-    if (part.type === 'field') {
-      fields.set(part.fieldname, part.value);
-    } else {
-      const content = await part.toBuffer();
-      if (part.fieldname === 'licence') licence = content;
-    }
-  }
-  return { application: parseInput(driverApplication, Object.fromEntries(fields)), licence };
+  const parts = await readParts(request).catch((error: Error) => {
+    // The plugin gives its own errors a status. The parser's, for a broken or cut-off form, have none.
+    throw 'statusCode' in error ? error : new Refusal('bad_input', { field: 'body' });
+  });
+  const licence = parts.get('licence');
+  return {
+    application: parseInput(driverApplication, Object.fromEntries(parts)),
+    licence: Buffer.isBuffer(licence) ? licence : null,
+  };
 }
