@@ -65,3 +65,4 @@ jest.mock('expo-task-manager', () => mockDevice.taskManager);
 jest.mock('expo-notifications', () => mockDevice.notifications);
 jest.mock('expo-file-system', () => mockDevice.fileSystem);
 jest.mock('expo-document-picker', () => mockDevice.documentPicker);
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
