@@ -56,7 +56,7 @@ test('one total is on every screen of both sides, while the rate keeps changing'
   await driver.getByRole('radio', { name: 'Cash' }).click();
   await button(driver, 'I got ₹2,600').click();
   await afterARateChange(farmer, button(farmer, 'I paid ₹2,600'));
-  await afterARateChange(driver, heading(driver, 'Work finished'));
+  await afterARateChange(driver, driver.getByText('Job done'));
   await expect(driver.getByText('asked for more')).toBeHidden();
 
   for (const [page, role] of [
