@@ -11,8 +11,8 @@ import { Platform } from 'react-native';
 
 const TASK = 'driver-position';
 
-/** A fix that comes this much early still counts, so that jitter never doubles the gap. */
-const LEEWAY = 2 * SECOND;
+/** Android's fixes come with jitter, and one that is a little early must not double the gap. */
+const LEEWAY = Platform.OS === 'android' ? 2 * SECOND : SECOND / 2;
 
 let listener: ((position: LngLat) => Promise<void>) | null = null;
 let latest: LngLat | null = null;

@@ -2,6 +2,7 @@ import { SECOND } from '@farm/shared';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 import { useConnection, useServerNow } from '@/api';
+import { selectBookings } from '@/features/booking/bookings-store';
 import { useTranslation } from '@/i18n';
 import { useAppSelector } from '@/store';
 import { EmptyState, QueryView, SkeletonCards, Text } from '@/ui';
@@ -33,8 +34,10 @@ export function RequestList(): ReactNode {
   const { attempt, accept } = useAccepting();
   const isSending = attempt !== null && attempt.failure === null;
 
+  const ownBookings = useAppSelector(selectBookings);
   const shown = useAppSelector(selectHeldRequests).filter(
-    ({ request }) => Date.parse(request.searchEndsAt) > now,
+    ({ request }) =>
+      Date.parse(request.searchEndsAt) > now && !ownBookings.some(({ id }) => id === request.id),
   );
   if (attempt && !shown.some(({ request }) => request.id === attempt.request.id)) {
     shown.unshift({ request: attempt.request, heardAt: 0, isGone: false });

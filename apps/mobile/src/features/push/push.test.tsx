@@ -49,8 +49,8 @@ test("a driver hears of the farmer's cancel, but not of their own steps", async 
 test('a farmer hears of each move, and sign-out clears the tray', async () => {
   const driver = onlineDriver();
   const { id, farmer } = await farmerBooks();
-  await renderApp({ as: farmer, at: `/booking/${id}` });
-  await screen.findByText('Time left');
+  await renderApp({ as: farmer, at: '/farmer' });
+  await screen.findByTestId('booking-strip');
   await act(() => fake.as(driver, 'POST /bookings/:id/accept', id));
   await rings(id, { title: 'A driver took your booking', data: { path: `/booking/${id}` } });
   await act(() => fake.as(driver, 'POST /bookings/:id/arrive', id));
