@@ -48,7 +48,7 @@ module.exports = {
     exclude: { path: `node_modules|/dist/|/generated/|${TESTS}` },
     tsPreCompilationDeps: true,
     // For the app's `@/` alias.
-    tsConfig: { fileName: 'tools/tsconfig.imports.json' },
+    tsConfig: { fileName: 'tsconfig.imports.json' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },
   },
 };
