@@ -5,13 +5,7 @@ import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 /** A row that scrolls sideways, out to the edges of a padded screen. */
 export function ScrollRow(props: ScrollViewProps): ReactNode {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.frame}
-      contentContainerStyle={styles.content}
-      {...props}
-    />
+    <ScrollView horizontal style={styles.frame} contentContainerStyle={styles.content} {...props} />
   );
 }
 

@@ -2,6 +2,7 @@ import type { Booking, NewBooking } from '@farm/shared/contracts';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useOnResume } from '@/api';
+import { openBooking } from '@/features/booking/open-booking';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { book, selectBookCall, settleBook, settleRecentBook } from './book';
 import { selectAttempt } from './draft-slice';
@@ -10,7 +11,7 @@ import { selectAttempt } from './draft-slice';
 export function showBooking(booking: Booking | null): void {
   if (!booking) return;
   router.dismissTo('/farmer');
-  router.push(`/booking/${booking.id}`);
+  openBooking(booking.id);
 }
 
 interface Booker {

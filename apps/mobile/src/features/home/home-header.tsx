@@ -1,8 +1,9 @@
 import { space } from '@farm/shared/tokens';
+import { useFocusEffect } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { placeName } from '@/features/booking/place-name';
 import { homePlaceChosen, homePlaceSensed, selectHomePlace, useHomePlace } from '@/features/draft';
@@ -10,15 +11,16 @@ import { useUser } from '@/features/session';
 import { VillageSearch } from '@/features/village-search';
 import { useTranslation } from '@/i18n';
 import { locatePlace } from '@/places';
-import { getFix, useLocationPermission } from '@/platform/location';
+import { askLocationPermission, getFix, getLocationPermission } from '@/platform/location';
 import { useAppDispatch, type AppThunk } from '@/store';
-import { Icon, IconButton, MintHeader, Text, toast, Touchable } from '@/ui';
+import { Icon, IconButton, MintHeader, Row, Text, toast, Touchable } from '@/ui';
 
 /** Moves Home to where the phone is. Unasked, it leaves a village that was picked by name. */
 function followPhone({ isAsked }: { isAsked: boolean }): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const mayMove = (): boolean => isAsked || !selectHomePlace(getState())?.isChosen;
-    const fix = mayMove() ? await getFix() : null;
+    const permission = await (isAsked ? askLocationPermission() : getLocationPermission());
+    const fix = permission === 'granted' && mayMove() ? await getFix() : null;
     const located = fix && (await locatePlace(fix.position).catch(() => null));
     if (!fix || !located || !mayMove()) return false;
     dispatch(homePlaceSensed({ ...located.place, at: fix.position }));
@@ -31,46 +33,40 @@ export function HomeHeader(): ReactNode {
   const dispatch = useAppDispatch();
   const name = useUser()?.name;
   const place = useHomePlace();
-  const { permission, ask } = useLocationPermission();
   const [isSearching, setSearching] = useState(false);
   const [isLocating, setLocating] = useState(false);
 
-  useEffect(() => {
-    if (permission === 'granted') void dispatch(followPhone({ isAsked: false }));
-  }, [dispatch, permission]);
+  useFocusEffect(useCallback(() => void dispatch(followPhone({ isAsked: false })), [dispatch]));
 
   const locate = async (): Promise<void> => {
     setLocating(true);
-    const isFound = (await ask()) === 'granted' && (await dispatch(followPhone({ isAsked: true })));
+    const isFound = await dispatch(followPhone({ isAsked: true }));
     setLocating(false);
     if (!isFound) toast.info(t('home.noLocation'));
   };
 
   const line = place && placeName({ village: place.name, region: place.region });
   return (
-    <MintHeader
-      title={name ? t('home.greetingNamed', { name }) : t('home.greeting')}
-      trailing={
+    <MintHeader title={name ? t('home.greetingNamed', { name }) : t('home.greeting')}>
+      <Row spread style={styles.line}>
+        <Touchable
+          label={line ? t('home.changeVillage', { place: line }) : undefined}
+          style={styles.place}
+          onPress={() => setSearching(true)}
+        >
+          <Icon icon={MapPin} tone="green" />
+          <Text variant="strong" tone="green">
+            {line ?? t('home.chooseVillage')}
+          </Text>
+          <Icon icon={ChevronDown} tone="green" />
+        </Touchable>
         <IconButton
-          kind="floating"
           icon={LocateFixed}
           label={t('home.useLocation')}
           busy={isLocating}
           onPress={() => void locate()}
         />
-      }
-    >
-      <Touchable
-        label={line ? t('home.changeVillage', { place: line }) : undefined}
-        style={styles.place}
-        onPress={() => setSearching(true)}
-      >
-        <Icon icon={MapPin} tone="green" />
-        <Text variant="strong" tone="green">
-          {line ?? t('home.chooseVillage')}
-        </Text>
-        <Icon icon={ChevronDown} tone="green" />
-      </Touchable>
+      </Row>
       <VillageSearch
         visible={isSearching}
         near={place?.at ?? null}
@@ -85,12 +81,6 @@ export function HomeHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  place: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    gap: space.xs,
-    marginVertical: -space.sm,
-  },
+  line: { marginTop: -space.xs, marginBottom: -space.sm, marginRight: -space.sm },
+  place: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -12,11 +12,12 @@ import { useOpenDraft } from './use-open-draft';
 /** The screen width that three names need side by side, so that none breaks inside a word. */
 const THREE_ACROSS = { usual: 280, longWords: 360 };
 
-function useColumns(): 2 | 3 {
+function useLayout(): { isThreeAcross: boolean; hasLongWords: boolean } {
   const { width, fontScale } = useWindowDimensions();
   const { script } = LANGUAGE_DETAILS[useLanguage()];
-  const needed = THREE_ACROSS[script === 'tamil' || script === 'malayalam' ? 'longWords' : 'usual'];
-  return width / fontScale >= needed ? 3 : 2;
+  const hasLongWords = script === 'tamil' || script === 'malayalam';
+  const needed = THREE_ACROSS[hasLongWords ? 'longWords' : 'usual'];
+  return { isThreeAcross: width / fontScale >= needed, hasLongWords };
 }
 
 export function MachineGrid(): ReactNode {
@@ -24,7 +25,8 @@ export function MachineGrid(): ReactNode {
   const words = useWords();
   const { district, isLoading } = useLocalRates();
   const openDraft = useOpenDraft();
-  const cell = useColumns() === 3 ? styles.third : styles.half;
+  const { isThreeAcross, hasLongWords } = useLayout();
+  const cell = isThreeAcross ? styles.third : styles.half;
 
   const tile = (machineType: MachineType): ReactNode => {
     const rate = district?.byMachine[machineType]?.pricePerUnit;
@@ -40,7 +42,7 @@ export function MachineGrid(): ReactNode {
           onLongPress={() => router.navigate(`/machine/${machineType}`)}
         >
           <MachineDrawing machineType={machineType} size={80} />
-          <Text variant="label" centred>
+          <Text variant={isThreeAcross && hasLongWords ? 'caption' : 'label'} centred>
             {name}
           </Text>
           {isLoading && <Skeleton height={typeScale.caption.lineHeight} width={64} />}

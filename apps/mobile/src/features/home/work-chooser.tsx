@@ -1,4 +1,5 @@
 import { MACHINE_TYPES, MACHINES_FOR_WORK, WORKS, type MachineType, type Work } from '@farm/shared';
+import { space } from '@farm/shared/tokens';
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Layers from 'lucide-react-native/icons/layers';
@@ -10,6 +11,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Truck from 'lucide-react-native/icons/truck';
 import Wheat from 'lucide-react-native/icons/wheat';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation, useWords } from '@/i18n';
 import { Chip, Column, ListRow, Row, Sheet, Text, type IconShape } from '@/ui';
 import { MachineDrawing } from '@/ui/machines/machine-drawing';
@@ -48,6 +50,7 @@ export function WorkChooser(): ReactNode {
           <Chip
             key={work}
             icon={ICONS[work]}
+            style={styles.work}
             label={t(`home.work.${work}`)}
             onPress={() => show(t(`home.work.${work}`), MACHINES_FOR_WORK[work])}
           />
@@ -76,3 +79,7 @@ export function WorkChooser(): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  work: { minWidth: '48%', flexGrow: 1, paddingHorizontal: space.sm },
+});

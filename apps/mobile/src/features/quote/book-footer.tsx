@@ -82,7 +82,7 @@ export function BookFooter({
         <Note tone="danger">{trouble}</Note>
       ) : (
         <Text variant="small" tone="muted" centred>
-          {when}
+          {`${words.machine(draft.machineType)} · ${when}`}
         </Text>
       )}
       <Button

@@ -1,10 +1,11 @@
 import { FIELD_MACHINES, formatRupees, type MachineType } from '@farm/shared';
-import { radius, space } from '@farm/shared/tokens';
+import { colour, radius, space } from '@farm/shared/tokens';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { pricingIn, type DraftQuote } from '@/features/draft';
 import { useTranslation, useWords } from '@/i18n';
-import { Column, Text, Touchable } from '@/ui';
+import { Column, Icon, Text, Touchable } from '@/ui';
 import { MachineDrawing, tintOf } from '@/ui/machines/machine-drawing';
 import { ScrollRow } from '@/ui/scroll-row';
 
@@ -20,12 +21,12 @@ export function CompareMachines({ current, quote, onSwitch }: CompareMachinesPro
   const { measure, place, known } = quote;
   if (!measure || !place || place.mustAskRegion) return null;
 
-  const others = FIELD_MACHINES.flatMap((machineType) => {
+  const rents = FIELD_MACHINES.flatMap((machineType) => {
     const { price } = pricingIn(place.region, known, { machineType, measure });
     const ground = { backgroundColor: tintOf(machineType).ground };
-    return price && machineType !== current ? [{ machineType, total: price.total, ground }] : [];
+    return price ? [{ machineType, total: price.total, ground }] : [];
   });
-  if (others.length === 0) return null;
+  if (rents.every(({ machineType }) => machineType === current)) return null;
 
   return (
     <Column gap="sm">
@@ -33,15 +34,21 @@ export function CompareMachines({ current, quote, onSwitch }: CompareMachinesPro
         {t('quote.compare')}
       </Text>
       <ScrollRow role="group" aria-label={t('quote.compare')}>
-        {others.map(({ machineType, total, ground }) => (
+        {rents.map(({ machineType, total, ground }) => (
           <Touchable
             key={machineType}
-            style={[styles.tile, ground]}
+            selected={machineType === current}
+            style={[styles.tile, ground, machineType === current && styles.chosen]}
             onPress={() => onSwitch(machineType)}
           >
             <MachineDrawing machineType={machineType} size={64} />
             <Text variant="small">{words.machine(machineType)}</Text>
             <Text variant="strong">{formatRupees(total)}</Text>
+            {machineType === current && (
+              <View style={styles.tick}>
+                <Icon icon={Check} size={14} tone="inverse" />
+              </View>
+            )}
           </Touchable>
         ))}
       </ScrollRow>
@@ -50,5 +57,21 @@ export function CompareMachines({ current, quote, onSwitch }: CompareMachinesPro
 }
 
 const styles = StyleSheet.create({
-  tile: { minWidth: 92, alignItems: 'center', padding: space.sm, borderRadius: radius.card },
+  tile: {
+    minWidth: 92,
+    alignItems: 'center',
+    padding: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: colour.page,
+  },
+  chosen: { borderColor: colour.action },
+  tick: {
+    position: 'absolute',
+    top: space.xs,
+    right: space.xs,
+    padding: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colour.action,
+  },
 });

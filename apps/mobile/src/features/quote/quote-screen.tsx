@@ -37,10 +37,13 @@ export function QuoteScreen(): ReactNode {
   }
 
   const total = place?.mustAskRegion ? undefined : pricing.price?.total;
-  const when = t('common.dayAndTime', {
-    day: words.day(scheduledFor ?? now, now),
-    time: scheduledFor === null ? t('common.now') : words.slot(scheduledFor),
-  });
+  const when =
+    scheduledFor === null
+      ? t('common.now')
+      : t('common.dayAndTime', {
+          day: words.day(scheduledFor, now),
+          time: words.slot(scheduledFor),
+        });
   const spoken = t('quote.spoken', {
     machine: words.machine(machineType),
     quantity: words.quantity(measure.quantity, measure.unit),

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { openBooking } from '@/features/booking/open-booking';
 import { useLiveBookings } from '@/features/booking/use-bookings';
 import type { Draft } from '@/features/draft';
 import { useTranslation } from '@/i18n';
@@ -14,7 +14,7 @@ export function SameWorkNote({ draft, now }: { draft: Draft; now: number }): Rea
   return (
     <Note
       tone="danger"
-      action={{ label: t('quote.seeBooking'), onPress: () => router.push(`/booking/${same.id}`) }}
+      action={{ label: t('quote.seeBooking'), onPress: () => openBooking(same.id) }}
     >
       {t('quote.duplicate')}
     </Note>

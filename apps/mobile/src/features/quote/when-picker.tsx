@@ -1,6 +1,8 @@
 import { bookableDays, startOfIndianDay } from '@farm/shared';
+import { space } from '@farm/shared/tokens';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation, useWords } from '@/i18n';
 import { Chip, Column, Icon, Row, Text } from '@/ui';
 import { ScrollRow } from '@/ui/scroll-row';
@@ -54,13 +56,19 @@ export function WhenPicker({ value, now, minutes, onChange }: WhenPickerProps): 
       </ScrollRow>
       <Row wrap role="group" aria-label={t('quote.time')}>
         {shownDay === today && (
-          <Chip label={t('common.now')} selected={value === null} onPress={() => onChange(null)} />
+          <Chip
+            label={t('common.now')}
+            selected={value === null}
+            style={styles.time}
+            onPress={() => onChange(null)}
+          />
         )}
         {slots.map((slot) => (
           <Chip
             key={slot}
             label={words.slot(slot)}
             selected={slot === value}
+            style={styles.time}
             onPress={() => onChange(slot)}
           />
         ))}
@@ -68,3 +76,7 @@ export function WhenPicker({ value, now, minutes, onChange }: WhenPickerProps): 
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  time: { minWidth: '48%', paddingHorizontal: space.sm },
+});

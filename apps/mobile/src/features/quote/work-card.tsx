@@ -1,4 +1,4 @@
-import { outlineOf, type Measure } from '@farm/shared';
+import { inLocalUnit, outlineOf, type Measure } from '@farm/shared';
 import { space } from '@farm/shared/tokens';
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -25,14 +25,22 @@ export function WorkCard({ draft, measure, place, isHeld }: WorkCardProps): Reac
   const { t } = useTranslation();
   const words = useWords();
   const [isEditing, setEditing] = useState(false);
+  const local = measure.unit === 'acre' && place && inLocalUnit(measure.quantity, place.region);
+  const inLocal = local && t(`marker.${local.unit}`, { amount: local.amount });
+  const detail = measure.unit === 'km' ? t('marker.straightLine') : inLocal;
   const note = draft.note.trim();
   return (
     <Card sunken style={styles.card}>
-      <Row gap="md">
-        <MachineDrawing machineType={draft.machineType} size={72} />
+      <Row>
+        <MachineDrawing machineType={draft.machineType} size={64} />
         <Column grow>
-          <Text variant="cardTitle">{words.machine(draft.machineType)}</Text>
-          <Text tone="muted">{words.quantity(measure.quantity, measure.unit)}</Text>
+          <Text variant="strong">{words.machine(draft.machineType)}</Text>
+          <Text variant="small">{words.quantity(measure.quantity, measure.unit)}</Text>
+          {detail ? (
+            <Text variant="caption" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
         </Column>
         <Touchable
           label={t('quote.changeMarks')}
@@ -40,7 +48,7 @@ export function WorkCard({ draft, measure, place, isHeld }: WorkCardProps): Reac
           onPress={() => router.dismissTo('/mark')}
         >
           {measure.unit === 'acre' ? (
-            <FieldOutline outline={outlineOf(draft.corners)} size={64} />
+            <FieldOutline outline={outlineOf(draft.corners)} size={56} />
           ) : (
             <IconDisc icon={MapIcon} />
           )}

@@ -12,15 +12,16 @@ import { useSavedFields, type SavedField } from './fields-slice';
 function FieldCard({ field, onPress }: { field: SavedField; onPress: () => void }): ReactNode {
   const words = useWords();
   const { measure } = measureSite('tractor', { fieldPolygon: toPolygon(field.corners) });
+  const area = measure && words.quantity(measure.quantity, measure.unit);
   return (
-    <Card sunken style={styles.card} onPress={onPress}>
+    <Card sunken label={`${field.name}, ${area}`} style={styles.card} onPress={onPress}>
       <FieldOutline outline={outlineOf(field.corners)} size={48} />
       <Column style={styles.words}>
         <Text variant="strong" numberOfLines={2}>
           {field.name}
         </Text>
         <Text variant="small" tone="muted">
-          {measure && words.quantity(measure.quantity, measure.unit)}
+          {area}
         </Text>
       </Column>
     </Card>
