@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type Logger } from 'pino';
+import { pino, type DestinationStream, type Logger } from 'pino';
 
 type Fields = Record<string, unknown>;
 
@@ -20,8 +20,8 @@ function describe(error: unknown): Fields {
 export class Log {
   private readonly logger: Logger;
 
-  constructor(level: string) {
-    this.logger = pino({ level, formatters: { level: (label) => ({ level: label }) } });
+  constructor(level: string, output?: DestinationStream) {
+    this.logger = pino({ level, formatters: { level: (label) => ({ level: label }) } }, output);
   }
 
   get isVerbose(): boolean {

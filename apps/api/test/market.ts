@@ -55,7 +55,7 @@ export const read = (person: Person, job) => ok(person.get(`/bookings/${job.id}`
 export const requestIds = async (driver: Person) =>
   (await ok(driver.get('/drivers/me/requests'))).map(({ id }) => id);
 
-class Market {
+export class Market {
   server: TestServer;
   verifier: Person;
 

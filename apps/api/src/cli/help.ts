@@ -25,4 +25,4 @@ Settings, from the environment
   METRICS_PORT       Serves Prometheus metrics on 127.0.0.1
   TRUSTED_PROXIES    Addresses whose X-Forwarded-For is believed
   WEB_ORIGINS        Other origins that may call the API from a browser
-  LOG_LEVEL          debug, info, warn or error (info)`;
+  LOG_LEVEL          debug, info, warn, error or silent (info)`;

@@ -12,8 +12,10 @@ export function isLoopback(host: string): boolean {
   return /^(localhost|::1|127(\.\d{1,3}){3})$/i.test(host);
 }
 
-function url(protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> {
-  return z.url({ protocol, error: `must look like ${example}` }).optional();
+function url(protocol: RegExp, example: string, needsHost = true): z.ZodOptional<z.ZodURL> {
+  return z
+    .url({ protocol, ...(needsHost && { hostname: /./ }), error: `must look like ${example}` })
+    .optional();
 }
 
 const port = z
@@ -43,7 +45,7 @@ const settings = z
     HOST: z.string().default('127.0.0.1'),
     PORT: port.default(8443),
     DATA_DIR: z.string().default(DEFAULT_DATA_DIR),
-    DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
+    DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@host/database', false),
     REDIS_URL: url(/^rediss?$/, 'redis://host:6379'),
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
@@ -54,7 +56,10 @@ const settings = z
     TRUSTED_PROXIES: list.pipe(z.array(address)).default([]),
     WEB_ORIGINS: list.pipe(z.array(z.url('must look like https://host:port'))).default([]),
     LOG_LEVEL: z
-      .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error')
+      .enum(
+        ['debug', 'info', 'warn', 'error', 'silent'],
+        'must be debug, info, warn, error or silent',
+      )
       .default('info'),
   })
   .refine((given) => given.SMS_URL !== undefined || isLoopback(given.HOST), {

@@ -35,12 +35,12 @@ async function reach(path: string): Promise<Socket | null> {
 /** A socket's path may have only about 100 bytes, so the lock folder is used through a short link. */
 async function inLockFolder<Result>(
   dataDir: string,
-  use: (folder: string) => Promise<Result>,
+  work: (folder: string) => Promise<Result>,
 ): Promise<Result> {
   const link = join(tmpdir(), `fmr-${randomBytes(6).toString('hex')}`);
   await mkdir(join(dataDir, 'lock'), { recursive: true, mode: 0o700 });
   await symlink(join(dataDir, 'lock'), link);
-  return use(link).finally(() => rm(link));
+  return work(link).finally(() => rm(link));
 }
 
 /**
@@ -59,8 +59,11 @@ function lockWithSocket(dataDir: string): Promise<FolderLock | null> {
       },
     };
     for (const other of (await readdir(folder)).filter((name) => name !== mine)) {
-      const holder = await reach(join(folder, other));
-      if (holder?.destroy()) return lock.release().then(() => null);
+      const isHeld = await reach(join(folder, other)).then(
+        (holder) => holder?.destroy(),
+        () => true,
+      );
+      if (isHeld) return lock.release().then(() => null);
       await rm(join(folder, other), { force: true });
     }
     return lock;

@@ -19,7 +19,5 @@ export async function acceptBodies(fastify: FastifyInstance): Promise<void> {
   fastify.addContentTypeParser('text/csv', { parseAs: 'buffer' }, (_request, bytes, done) =>
     done(null, bytes),
   );
-  await fastify.register(multipart, {
-    limits: { fileSize: LIMITS.licenceBytes, files: 1, fields: 16, fieldSize: LIMITS.jsonBytes },
-  });
+  await fastify.register(multipart);
 }

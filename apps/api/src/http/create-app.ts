@@ -57,7 +57,7 @@ export async function createApp(
   }
   app.get(Guard).protect(fastify);
   await acceptBodies(fastify);
-  await serveWebApp(fastify, config);
+  await serveWebApp(fastify, config, filter);
 
   let openApi: object | undefined;
   fastify.get('/openapi.json', PUBLIC_ROUTE, () => (openApi ??= describeApi(app)));

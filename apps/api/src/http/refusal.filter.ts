@@ -1,16 +1,9 @@
-import { LIMITS } from '@farm/shared';
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { isOutage } from '../db/outage';
 import { Log } from '../log';
-import { Refusal } from './refusal';
+import { Refusal, tooLarge } from './refusal';
 import { languageOf } from './translate';
-
-function sizeLimitOf(request: FastifyRequest): string {
-  const isForm = /^multipart\//i.test(request.headers['content-type'] ?? '');
-  const kilobytes = (isForm ? LIMITS.licenceBytes : request.routeOptions.bodyLimit) / 1024;
-  return kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
-}
 
 /** What Nest, Fastify and its plugins refuse before a route sees the request. */
 function frameworkRefusal(error: unknown, request: FastifyRequest): Refusal | null {
@@ -18,8 +11,8 @@ function frameworkRefusal(error: unknown, request: FastifyRequest): Refusal | nu
     error instanceof HttpException ? error.getStatus() : Object(error).statusCode;
   if (typeof status !== 'number' || status >= 500) return null;
   if (status === 403 || status === 404) return new Refusal('not_found');
-  if (status === 413) return new Refusal('too_large', { limit: sizeLimitOf(request) });
-  if (status === 415 || status === 406) return new Refusal('bad_input', { field: 'Content-Type' });
+  if (status === 413) return tooLarge(request.routeOptions.bodyLimit);
+  if (status === 415) return new Refusal('bad_input', { field: 'Content-Type' });
   return new Refusal('bad_input', { field: request.method === 'GET' ? 'URL' : 'body' });
 }
 

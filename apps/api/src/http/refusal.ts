@@ -24,3 +24,10 @@ export class Refusal extends Error {
     return { code, message: translate(language, `refusals.${code}`, params), params };
   }
 }
+
+export function tooLarge(limitBytes: number): Refusal {
+  const kilobytes = limitBytes / 1024;
+  return new Refusal('too_large', {
+    limit: kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`,
+  });
+}

@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { PUBLIC_ROUTE } from '../auth/access';
 import type { Config } from '../config/config';
 import { PATHS } from '../paths';
+import type { RefusalFilter } from './refusal.filter';
 
 const MAPBOX = 'https://api.mapbox.com';
 
@@ -27,8 +28,13 @@ const SOURCES = {
 };
 
 /** Serves the web build at `/app`. A path that is not a file is one of the app's own routes. */
-export async function serveWebApp(fastify: FastifyInstance, config: Config): Promise<void> {
+export async function serveWebApp(
+  fastify: FastifyInstance,
+  config: Config,
+  filter: RefusalFilter,
+): Promise<void> {
   await fastify.register(async (site) => {
+    site.setErrorHandler(filter.send.bind(filter));
     await site.register(helmet, {
       contentSecurityPolicy: { useDefaults: false, directives: SOURCES },
       // Mapbox checks a restricted token against the origin.

@@ -26,7 +26,8 @@ export const freeText = typedText(LIMITS.textCharacters);
 export const nameText = typedText(LIMITS.nameCharacters).min(1);
 
 export const id = z.uuid().toLowerCase();
-export const instant = z.iso.datetime({ offset: true });
+/** PostgreSQL has no year 0, and JavaScript writes years past 9999 in a form that it cannot read. */
+export const instant = z.iso.datetime({ offset: true }).refine((text) => /^(19|2)/.test(text));
 export const machineType = z.enum(MACHINE_TYPES);
 export const rupees = z.int().min(0);
 export const region = z
