@@ -17,12 +17,34 @@ import { isRefusal, type Failure, type Refusal } from './failure';
 
 const send = fetchBaseQuery({
   baseUrl: serverUrl,
-  timeout: DURATIONS.call,
-  responseHandler: 'content-type',
+  // Anything else must be JSON, so that a Wi-Fi sign-in page is never taken for a reply.
+  responseHandler: async (response) => {
+    const text = await response.text();
+    if (response.headers.get('content-type')?.startsWith('text/csv')) return text;
+    return text ? JSON.parse(text) : null;
+  },
   prepareHeaders: (headers) => {
     for (const [name, value] of Object.entries(authHeaders())) headers.set(name, value);
   },
 });
+
+/** RTK Query's own time limit goes by an abort's `reason`, which React Native does not carry. */
+async function sendInTime(
+  args: string | FetchArgs,
+  call: BaseQueryApi,
+): Promise<Awaited<ReturnType<typeof send>> & { isLate: boolean }> {
+  const { timeout = DURATIONS.call, ...request }: FetchArgs =
+    typeof args === 'string' ? { url: args } : args;
+  const cutOff = new AbortController();
+  const timer = setTimeout(() => cutOff.abort(), timeout);
+  call.signal.addEventListener('abort', () => cutOff.abort());
+  try {
+    const reply = await send(request, { ...call, signal: cutOff.signal }, {});
+    return { ...reply, isLate: cutOff.signal.aborted };
+  } finally {
+    clearTimeout(timer);
+  }
+}
 
 /**
  * The `Date` header is cut to a whole second, and was written at some time during the call. That
@@ -36,14 +58,14 @@ function learnTime(response: Response, sentAt: number, { dispatch, getState }: B
   if (offset < least || offset > most) dispatch(clockCorrected(least + SECOND / 2));
 }
 
-function toFailure(error: FetchBaseQueryError, isOffline: boolean): Failure {
+function toFailure(error: FetchBaseQueryError, isOffline: boolean, isLate: boolean): Failure {
   const { status, data } = error;
   // Without a code, the reply came from a proxy or a Wi-Fi sign-in page and not from our server.
   if (typeof status === 'number' && typeof data === 'object' && data !== null && 'code' in data) {
     return { ...(data as Pick<Refusal, 'code' | 'message' | 'params'>), kind: 'refusal', status };
   }
   if (isOffline) return { kind: 'offline' };
-  return { kind: status === 'TIMEOUT_ERROR' ? 'timeout' : 'unreachable' };
+  return { kind: isLate ? 'timeout' : 'unreachable' };
 }
 
 function signedOut(): Refusal {
@@ -58,19 +80,19 @@ export const baseQuery: BaseQueryFn<
   Failure,
   object,
   FetchBaseQueryMeta
-> = async (args, call, options) => {
+> = async (args, call) => {
   const token = currentToken();
   const sentAt = Date.now();
-  const { data, error, meta } = await send(args, call, options);
+  const { data, error, meta, isLate } = await sendInTime(args, call);
   // A late reply must not put one person's data in front of the next.
   if (token !== currentToken()) return { error: signedOut(), meta };
 
   const connection = selectConnection(call.getState() as RootState);
-  const failure = error && toFailure(error, connection === 'offline');
+  const failure = error && toFailure(error, connection === 'offline', isLate);
   if (!failure || failure.kind === 'refusal') {
     if (meta?.response) learnTime(meta.response, sentAt, call);
     if (connection === 'unreachable') call.dispatch(reachChanged(true));
-  } else if (failure.kind === 'unreachable' && !call.signal.aborted) {
+  } else if (failure.kind === 'unreachable') {
     call.dispatch(reachChanged(false));
   }
   if (token && isRefusal(failure, 'signed_out')) call.dispatch(sessionLost());

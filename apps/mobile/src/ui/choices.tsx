@@ -53,6 +53,7 @@ interface ChoiceRowProps extends ChoiceProps {
   leading?: ReactNode;
   /** Several rows can be chosen together. */
   multiple?: boolean;
+  large?: boolean;
 }
 
 export function ChoiceRow({
@@ -61,6 +62,7 @@ export function ChoiceRow({
   icon,
   leading,
   multiple,
+  large,
   selected = false,
   style,
   ...rest
@@ -80,7 +82,7 @@ export function ChoiceRow({
     >
       {icon ? <Icon icon={icon} size={24} tone={selected ? 'green' : 'muted'} /> : leading}
       <Column grow>
-        <Text variant="strong">{label}</Text>
+        <Text variant={large ? 'cardTitle' : 'strong'}>{label}</Text>
         {detail ? (
           <Text variant="small" tone="muted">
             {detail}

@@ -1,4 +1,4 @@
-import { colour, radius, size as sizes } from '@farm/shared/tokens';
+import { colour, radius, size as sizes, tileTint } from '@farm/shared/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: colour.mint,
+    backgroundColor: tileTint.mint.disc,
   },
   danger: { backgroundColor: colour.dangerTint },
 });

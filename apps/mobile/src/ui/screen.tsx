@@ -1,9 +1,10 @@
 import { colour, space } from '@farm/shared/tokens';
 import { useState, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar, type AppBarProps } from './app-bar';
 import { Column, pageWidth } from './layout';
+import { ScrollArea } from './scroll-area';
 
 interface ScreenProps extends AppBarProps {
   /** Takes the app bar's place, and scrolls away with the content. */
@@ -46,15 +47,14 @@ export function Screen({
     <View role="main" style={[styles.page, clearance]}>
       {header ? null : <AppBar {...bar} />}
       {scroll ? (
-        <ScrollView
+        <ScrollArea
           contentContainerStyle={styles.stretch}
-          keyboardShouldPersistTaps="handled"
           refreshControl={
             onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />
           }
         >
           {content}
-        </ScrollView>
+        </ScrollArea>
       ) : (
         content
       )}

@@ -1,12 +1,13 @@
 import { colour, radius, space } from '@farm/shared/tokens';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { Button, IconButton } from './button';
 import { Column, Row, pageWidth } from './layout';
 import { Note } from './note';
+import { ScrollArea } from './scroll-area';
 import { SlideIn } from './slide-in';
 import { Text } from './text';
 
@@ -39,9 +40,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
             </Text>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
           <SafeAreaView edges={['bottom']}>
             {footer ? (
               <Column gap="sm" style={styles.foot}>

@@ -35,6 +35,7 @@ export function LanguageGrid(): ReactNode {
         {LANGUAGES.map((language) => (
           <ChoiceRow
             key={language}
+            large
             label={LANGUAGE_DETAILS[language].ownName}
             selected={language === current}
             style={[styles.tile, room]}
@@ -47,5 +48,5 @@ export function LanguageGrid(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: space.xs, paddingHorizontal: space.md },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: 0, paddingLeft: space.md, paddingRight: space.sm },
 });

@@ -7,5 +7,11 @@ export {
   useVerifyCodeMutation,
 } from './account-api';
 export { signIn, signOut, startSession } from './lifecycle';
-export { driverChanged, selectUser, userChanged, useUser } from './session-slice';
+export {
+  driverChanged,
+  selectSessionWasLost,
+  selectUser,
+  userChanged,
+  useUser,
+} from './session-slice';
 export { holdSignOut, selectUnsentSteps } from './unsent-steps';

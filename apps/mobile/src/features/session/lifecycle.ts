@@ -65,7 +65,8 @@ export function signIn({ token, user }: SignedIn): AppThunk<Promise<void>> {
       // The last person's unsent steps must be off the disk before this token is on it.
       await flushSavedState();
     }
-    await writeToken(token);
+    // If the keychain fails, the session still works until the app is closed.
+    await writeToken(token).catch(() => undefined);
     setToken(token);
     dispatch(signedIn(user));
   };

@@ -36,6 +36,12 @@ export function selectUser(state: RootState): User | null {
   return selectSession(state).user;
 }
 
+/** Someone was signed in here until the server ended their session. */
+export function selectSessionWasLost(state: RootState): boolean {
+  const { user, ownerId } = selectSession(state);
+  return !user && ownerId !== null;
+}
+
 export function useUser(): User | null {
   return useAppSelector(selectUser);
 }

@@ -4,7 +4,9 @@ import { router } from 'expo-router';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { selectSessionWasLost } from '@/features/session';
 import { useLanguage, useTranslation, useWords } from '@/i18n';
+import { useAppSelector } from '@/store';
 import { Button, Chip, Column, Note, Row, Screen, Text, TextField } from '@/ui';
 import { MachineDrawing } from '@/ui/machines/machine-drawing';
 import { maskPhone } from './masks';
@@ -20,6 +22,7 @@ export function PhoneScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const [wasTried, setTried] = useState(false);
   const { send, isSending, error } = useCodeSender();
+  const wasSignedOut = useAppSelector(selectSessionWasLost);
   const phone = parsePhone(typed);
 
   const submit = async (): Promise<void> => {
@@ -45,6 +48,7 @@ export function PhoneScreen(): ReactNode {
         </Text>
         <Text tone="muted">{t('account.promise')}</Text>
       </Column>
+      {wasSignedOut && <Note>{t('refusals.signed_out')}</Note>}
       <TextField
         large
         label={t('account.phone')}

@@ -1,10 +1,10 @@
 import { LIMITS, countCharacters } from '@farm/shared';
-import Wheat from 'lucide-react-native/icons/wheat';
 import { useState, type ReactNode } from 'react';
 import { signOut, useChangeMeMutation } from '@/features/session';
 import { useTranslation, useWords } from '@/i18n';
 import { useAppDispatch } from '@/store';
-import { Button, ChoiceRow, Column, IconDisc, Note, Screen, Text, TextField } from '@/ui';
+import { Button, ChoiceRow, Column, Note, Screen, Text, TextField } from '@/ui';
+import { FarmerDrawing } from '@/ui/farmer-drawing';
 import { MachineDrawing } from '@/ui/machines/machine-drawing';
 
 const PICTURE_SIZE = 64;
@@ -39,13 +39,15 @@ export function RoleScreen(): ReactNode {
       </Text>
       <Column gap="md" role="radiogroup" aria-label={t('account.whoAreYou')}>
         <ChoiceRow
-          leading={<IconDisc icon={Wheat} size={PICTURE_SIZE} />}
+          large
+          leading={<FarmerDrawing size={PICTURE_SIZE} />}
           label={t('account.roles.farmer')}
           detail={t('account.farmerDetail')}
           selected={role === 'farmer'}
           onPress={() => setRole('farmer')}
         />
         <ChoiceRow
+          large
           leading={<MachineDrawing machineType="tractor" size={PICTURE_SIZE} />}
           label={t('account.roles.driver')}
           detail={t('account.driverDetail')}
