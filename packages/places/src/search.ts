@@ -2,7 +2,7 @@ import { LIMITS, type LngLat } from '@farm/shared';
 import { boxesNear, kmFrom } from './distance';
 import { directoryPage, type TileEntry } from './files';
 import type { Shelf } from './shelf';
-import { SLIP, skeletonOf, spellingDistanceFrom, spellingKey } from './spelling';
+import { lettersOf, SLIP, skeletonOf, spellingDistanceFrom, spellingKey } from './spelling';
 import type { Place, Tile } from './tile';
 import { soundsClose, soundsOf, spellingsOf } from './tile-spellings';
 
@@ -17,6 +17,8 @@ const SHORTEST_FAR_KEY = 4;
 
 // Results are ranked by their spelling distance plus these, in the same units.
 const LATER_WORD_COST = 5;
+/** Among names that sound alike, the one spelt most like the typed text comes first. */
+const LETTER_WEIGHT = 0.3;
 const BONUS_PER_POPULATION_DIGIT = 0.2;
 const remotenessCost = (km: number): number => Math.min(1.2 * SLIP, 3.5 * Math.log2(1 + km / 40));
 
@@ -104,11 +106,18 @@ export async function prepareSearch(shelf: Shelf, scope: SearchScope): Promise<v
 }
 
 export async function search(shelf: Shelf, text: string, scope: SearchScope): Promise<Place[]> {
-  const typed = spellingKey(text.slice(0, LIMITS.nameCharacters).replace(/\n/g, ' '));
+  const name = text.slice(0, LIMITS.nameCharacters).replace(/\n/g, ' ');
+  const typed = spellingKey(name);
   if (typed === '') return [];
   const far = 'near' in scope ? await farTiles(shelf, typed, scope.near) : [];
   const tiles = await Promise.all([...tilesIn(shelf, scope), ...far].map(shelf.tile));
   const best = bestMatches(tiles, typed, scope);
-  const worst = (best[0]?.cost ?? 0) + 1.5 * SLIP;
+  const lettersTo = spellingDistanceFrom(lettersOf(name));
+  for (const match of best) {
+    const distance = lettersTo(lettersOf(match.tile.names[match.row]!));
+    match.cost += LETTER_WEIGHT * Math.min(distance, 2 * SLIP);
+  }
+  best.sort((a, b) => a.cost - b.cost);
+  const worst = (best[0]?.cost ?? 0) + 2 * SLIP;
   return best.filter(({ cost }) => cost <= worst).map(({ tile, row }) => tile.place(row));
 }

@@ -1,7 +1,8 @@
 import { romanise, UNWRITTEN_VOWEL } from './romanise';
 
+const NOT_LETTERS = /[^a-zA0-9\n]+/g;
+
 const FOLDS: [RegExp, string][] = [
-  [/[^a-zA0-9\n]+/g, ''],
   [/zh/g, 'l'],
   [/c(?!c?h)|q/g, 'k'],
   [/x/g, 'ks'],
@@ -20,7 +21,12 @@ const FOLDS: [RegExp, string][] = [
  * a consonant, doubled letters. Line breaks are kept, so that a whole list folds in one call.
  */
 export function spellingKey(name: string): string {
-  return FOLDS.reduce((key, [from, to]) => key.replace(from, to), romanise(name));
+  return FOLDS.reduce((key, [from, to]) => key.replace(from, to), lettersOf(name));
+}
+
+/** A name's letters in Latin, spelt as they were written. */
+export function lettersOf(name: string): string {
+  return romanise(name).replace(NOT_LETTERS, '');
 }
 
 /** Consonants that one of our scripts writes alike: Tamil has one letter for k and g. */
@@ -82,7 +88,7 @@ function changesFrom(typed: string): Uint8Array {
  */
 export function spellingDistanceFrom(typed: string): (listed: string) => number {
   const size = typed.length;
-  const limit = Math.min(2 * SLIP, 2 * size + (size > 3 ? 2 : -2));
+  const limit = Math.min(2 * SLIP, size > 2 ? 2 * size + 2 : 0);
   const codes = Array.from(typed, (letter) => letter.charCodeAt(0));
   const gaps = codes.map((code) => GAP[code]!);
   const changes = Array.from(typed, changesFrom);
