@@ -2,6 +2,8 @@ import { placeAway } from '@farm/shared';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { indexOf, listed } from '../test/small-list';
+import { pack } from './build/pack';
+import { openIndex } from './index';
 
 const HERE = [74.4, 18.9];
 const away = (km) => placeAway(HERE, 45, km * 1000);
@@ -89,6 +91,16 @@ describe('search', () => {
   it('finds a place once, by a local name that sounds different', async () => {
     const places = await indexOf([listed('Ooty', HERE, { localName: 'உதகமண்டலம்' })]);
     expect(await places.search('உதகமண்டலம்', { near: HERE })).toMatchObject([{ name: 'Ooty' }]);
+  });
+
+  it('still finds nearby places when the rest of the country cannot be read', async () => {
+    const files = pack([listed('Shirur', HERE), listed('Bolpur', away(900))], false, 1);
+    const places = await openIndex(async (name) => {
+      if (name.startsWith('names_')) throw new Error('no signal');
+      return files.get(name);
+    });
+    expect(await places.search('Shirur', { near: HERE })).toMatchObject([{ name: 'Shirur' }]);
+    await expect(places.search('Bolpur', { near: HERE })).rejects.toThrow('no signal');
   });
 
   it.each(['', '  ', '?!', '🚜', 'xqzxqzxqz'])('finds nothing for "%s"', async (text) => {

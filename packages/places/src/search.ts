@@ -29,7 +29,7 @@ function tilesIn({ contents }: Shelf, scope: SearchScope): TileEntry[] {
 }
 
 /** The few tiles beyond the nearby ones that the directory says hold the best matches. */
-async function farTiles(shelf: Shelf, typed: string, near: LngLat): Promise<TileEntry[]> {
+async function farTiles(shelf: Shelf, typed: string, near: LngLat): Promise<Tile[]> {
   const skeleton = skeletonOf(typed);
   const pageName = directoryPage(skeleton);
   const { tiles, directoryPages } = shelf.contents;
@@ -51,12 +51,12 @@ async function farTiles(shelf: Shelf, typed: string, near: LngLat): Promise<Tile
     start = end;
   }
   const matching = tiles.filter(({ id }) => costs.has(id));
-  return boxesNear(matching, near, Infinity)
+  const likeliest = boxesNear(matching, near, Infinity)
     .filter(({ km }) => km > NEARBY_KM)
     .map(({ box, km }) => ({ box, cost: costs.get(box.id)! + remotenessCost(km) }))
     .sort((a, b) => a.cost - b.cost)
-    .slice(0, FAR_TILES)
-    .map(({ box }) => box);
+    .slice(0, FAR_TILES);
+  return Promise.all(likeliest.map(({ box }) => shelf.tile(box)));
 }
 
 interface Match {
@@ -109,9 +109,17 @@ export async function search(shelf: Shelf, text: string, scope: SearchScope): Pr
   const name = text.slice(0, LIMITS.nameCharacters).replace(/\n/g, ' ');
   const typed = spellingKey(name);
   if (typed === '') return [];
-  const far = 'near' in scope ? await farTiles(shelf, typed, scope.near) : [];
-  const tiles = await Promise.all([...tilesIn(shelf, scope), ...far].map(shelf.tile));
-  const best = bestMatches(tiles, typed, scope);
+  const [tiles, [far]] = await Promise.all([
+    Promise.all(tilesIn(shelf, scope).map(shelf.tile)),
+    Promise.allSettled(['near' in scope ? farTiles(shelf, typed, scope.near) : []]),
+  ]);
+  const best = bestMatches(
+    far.status === 'fulfilled' ? [...tiles, ...far.value] : tiles,
+    typed,
+    scope,
+  );
+  // A browser that has lost its signal can still answer from the tiles that it holds.
+  if (far.status === 'rejected' && best.length === 0) throw far.reason;
   const lettersTo = spellingDistanceFrom(lettersOf(name));
   for (const match of best) {
     const distance = lettersTo(lettersOf(match.tile.names[match.row]!));

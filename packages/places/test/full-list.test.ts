@@ -11,8 +11,8 @@ import { misspellings, sample, seeded } from './samples';
 const { TEST_DATA_DIR } = process.env;
 if (!TEST_DATA_DIR) console.warn('Checks on the full village list: not run (set TEST_DATA_DIR).');
 
-/** The districts that took land from others after the post offices were listed. */
-const REDRAWN = new Set(Object.keys(newer).filter((region) => newer[region].from.length > 0));
+/** The districts whose borders have moved since the post offices were listed. */
+const REDRAWN = new Set(Object.entries(newer).flatMap(([region, { from }]) => [region, ...from]));
 
 const open = (files) => openIndex(async (name) => files.get(name), Infinity);
 const percent = (part, whole) => Math.round((1000 * part) / whole) / 10;
@@ -57,11 +57,11 @@ describe('with the full village list', { timeout: 300_000 }, () => {
     console.table({
       'all districts, uncleaned': await accuracyOf(uncleaned, habitations),
       'all districts, cleaned': cleaned,
-      'older districts, uncleaned': await accuracyOf(uncleaned, whole),
-      'older districts, cleaned': await accuracyOf(lists.starter.files, whole),
+      'unchanged districts, uncleaned': await accuracyOf(uncleaned, whole),
+      'unchanged districts, cleaned': await accuracyOf(lists.starter.files, whole),
     });
-    expect(cleaned.nearest).toBeGreaterThanOrEqual(87);
-    expect(cleaned.possible).toBeGreaterThanOrEqual(94);
+    expect(cleaned.nearest).toBeGreaterThanOrEqual(88);
+    expect(cleaned.possible).toBeGreaterThanOrEqual(95);
   });
 
   it.each(['starter', 'full'])(

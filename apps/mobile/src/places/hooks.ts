@@ -37,7 +37,7 @@ export function usePlacesInView(bounds: Bounds | null, limit = 12): Place[] {
   return useLookup(lookup).answer ?? NO_PLACES;
 }
 
-const NEARBY_DEGREES = 0.1;
+const NEARBY_DEGREES = 0.2;
 const NEARBY_PLACES = 20;
 
 async function suggestions(index: PlaceIndex, scope: SearchScope): Promise<Place[]> {

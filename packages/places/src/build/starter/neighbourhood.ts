@@ -1,7 +1,7 @@
 import KDBush from 'kdbush';
 import { kmFrom } from '../../distance';
 
-interface Spot {
+export interface Spot {
   lng: number;
   lat: number;
 }

@@ -1,10 +1,10 @@
 import { groupBy, type ListedPlace } from '../listed-place';
-import { kmBetween, middleOf, neighbourhood } from './neighbourhood';
+import { kmBetween, middleOf, neighbourhood, type Spot } from './neighbourhood';
 import type { PostOffice } from './sources';
 
 const exact = <T extends ListedPlace>(places: T[]): T[] =>
   places.filter((place) => !place.approximate);
-const spotOf = ({ lng, lat }: ListedPlace): string => `${lng},${lat}`;
+const spotOf = ({ lng, lat }: Spot): string => `${lng},${lat}`;
 const pinOf = ({ region, pin }: PostOffice): string => `${region}\t${pin}`;
 const subdistrictOf = ({ region, subdistrict }: ListedPlace): string =>
   `${region}\t${subdistrict.toLowerCase()}`;
@@ -55,19 +55,28 @@ export function estimatePositions(offices: PostOffice[]): void {
   }
 }
 
-const GAP_KM = 10;
-const OWN_DISTRICT_KM = 40;
+const WITNESSES = 6;
+const WITNESS_KM = 25;
 
-/** Where no trusted place is near, an estimate will do, unless it is deep in another district. */
-export function fillGaps(offices: PostOffice[], towns: ListedPlace[]): void {
+/**
+ * Trusted places are far apart, so a doubted position still helps to tell districts apart when one
+ * of the trusted places nearest to it is in the same district. One office stands for each.
+ */
+export function trustPlausiblePositions(
+  offices: PostOffice[],
+  towns: ListedPlace[],
+  listedSpots: Spot[],
+): void {
   const around = neighbourhood<ListedPlace>([...exact(offices), ...towns]);
-  for (const [office] of groupBy(
-    offices.filter(({ approximate }) => approximate),
-    spotOf,
-  ).values()) {
-    if (!office || around(office, GAP_KM).length > 0) continue;
-    const nearby = around(office, OWN_DISTRICT_KM);
-    if (nearby.length === 0 || nearby.some(({ region }) => region === office.region))
-      office.approximate = false;
-  }
+  const seen = new Set<string>();
+  offices.forEach((office, row) => {
+    const spot = listedSpots[row]!;
+    const key = `${office.region}\t${spotOf(spot)}`;
+    if (!office.approximate || seen.has(key)) return;
+    seen.add(key);
+    const witnesses = around(spot, WITNESS_KM).slice(0, WITNESSES);
+    if (witnesses.length === 0 || witnesses.some(({ region }) => region === office.region)) {
+      Object.assign(office, spot, { approximate: false });
+    }
+  });
 }

@@ -40,7 +40,7 @@ export function readPostOffices(): PostOffice[] {
     return group.map(([, pin = '', name = '', , , , , subdistrict, , lat, lng, accuracy]) => ({
       name: villageName(name),
       localName: '',
-      subdistrict: tidy(subdistrict).replace(/^N\.?A\.?$/i, ''),
+      subdistrict: tidy(subdistrict?.replace(/^N\.?A\.?$|\(.*|\b(HO|Mandal)$/i, '')),
       region,
       lat: Number(lat),
       lng: Number(lng),
