@@ -1,10 +1,17 @@
 import { build } from './workspace.mjs';
 
-const given = process.argv.slice(2);
-const namesCommand = given.some((word) => !word.startsWith('-'));
+// npm passes a signal to its shell, which dies without passing it on.
+const shell = process.ppid;
+const watch = setInterval(() => {
+  if (process.ppid === shell) return;
+  clearInterval(watch);
+  process.kill(process.pid, 'SIGTERM');
+}, 200).unref();
 
 build();
-// The command runs in this process, so that a signal to npm reaches the server.
-process.argv.splice(2, 0, ...(namesCommand ? [] : ['demo']));
+
+const namesCommand = process.argv.slice(2).some((word) => !word.startsWith('-'));
+if (!namesCommand) process.argv.splice(2, 0, 'demo');
+// Paths are taken from where npm was run.
 process.chdir(process.env.INIT_CWD ?? '.');
 await import('../apps/api/dist/cli.js');

@@ -9,20 +9,34 @@ const market = openMarket();
 const seeded = (numRuns: number) => ({ seed: 8, numRuns, endOnFailure: true });
 
 const AWKWARD = [
-  ...['', ' ', '\0', 'a\0b', '\ud800', '__proto__', '$t(x)', '{{max}}', "'; --", 'a'.repeat(5000)],
-  ...['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', '2030-02-30T00:00:00Z', randomUUID()],
-  ...[0, -1, 0.5, 2 ** 31, 2 ** 53 - 1, 1e308, 5e-324, null, true, [], {}, [[]], { toString: 1 }],
-];
+  ['', ' ', '\0', 'a\0b', '\ud800', '__proto__', '$t(x)', '{{max}}', "'; --", 'a'.repeat(5000)],
+  ['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', '2030-02-30T00:00:00Z', randomUUID()],
+  [0, -1, 0.5, 2 ** 31, 2 ** 53 - 1, 1e308, 5e-324, null, true, [], {}, [[]], { toString: 1 }],
+].flat();
 const oddValue = fc.oneof({ weight: 4, arbitrary: fc.constantFrom(...AWKWARD) }, fc.jsonValue());
 
 /** A good value for each name that a route reads, so that one bad value gets past the others. */
 const goodValues = (job) => ({
   ...TWO_ACRES,
   ...kmAway(1),
-  ...{ phone: '9876543210', code: '123456', name: 'Name', language: 'hi', online: true },
-  ...{ region: DEFAULT_REGION, from: DEFAULT_REGION, to: ['maharashtra/satara'], state: 'goa' },
-  ...{ pricePerUnit: 1000, minCharge: 0, progressPct: 10, paymentMethod: 'cash', kind: 'problem' },
-  ...{ bookingId: job.id, stars: 4, reason: 'Reason', limit: 5 },
+  phone: '9876543210',
+  code: '123456',
+  name: 'Name',
+  language: 'hi',
+  online: true,
+  region: DEFAULT_REGION,
+  from: DEFAULT_REGION,
+  to: ['maharashtra/satara'],
+  state: 'goa',
+  pricePerUnit: 1000,
+  minCharge: 0,
+  progressPct: 10,
+  paymentMethod: 'cash',
+  kind: 'problem',
+  bookingId: job.id,
+  stars: 4,
+  reason: 'Reason',
+  limit: 5,
 });
 
 function inputsOf(operation) {

@@ -56,6 +56,8 @@ export async function serveWebApp(
     for (const route of ['/app', '/app/*']) {
       site.get<{ Params: { '*'?: string } }>(route, PUBLIC_ROUTE, ({ params }, reply) => {
         const path = params['*'] ?? '';
+        // An ETag is only a size and a time, which two releases' pages can share.
+        const isFile = extname(path) !== '';
         return reply
           .header('permissions-policy', 'camera=(self), geolocation=(self), microphone=()')
           .header('vary', 'accept-encoding')
@@ -63,7 +65,7 @@ export async function serveWebApp(
             'cache-control',
             HASHED_NAME.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
           )
-          .sendFile(extname(path) ? path : 'index.html');
+          .sendFile(isFile ? path : 'index.html', { etag: isFile, lastModified: false });
       });
     }
   });
