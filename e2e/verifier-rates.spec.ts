@@ -105,7 +105,7 @@ test('a sheet is refused by row, then previewed, applied and exported', async ({
 }) => {
   await server.addRates();
   const page = await open(server.verifier);
-  await button(page, 'Import sheet').click();
+  await button(page, 'Import').click();
   await choose(page, 'first.csv', `${HEADER}\nMaharashtra,Pune,tractor,950.50,500`);
   await expect(page.getByRole('alert')).toContainText('Row 2, price per unit “950.50”');
 
@@ -120,15 +120,48 @@ test('a sheet is refused by row, then previewed, applied and exported', async ({
   await expect(page.getByText('Was ₹1,000 per acre, minimum ₹500')).toBeVisible();
   expect(await priceOf(server, 'jcb', 'maharashtra/ahilyanagar')).toBeUndefined();
   await button(page, 'Save 2 rates').click();
-  await expect(button(page, /^Maharashtra/)).toContainText('10 of');
+  await expect(button(page, /^Maharashtra/)).toContainText('314 missing');
 
   const download = page.waitForEvent('download');
-  await button(page, 'Export sheet').click();
+  await button(page, 'Export').click();
   const exported = await readFile(await (await download).path(), 'utf8');
   expect(exported).toContain('Maharashtra,Ahilyanagar,jcb,1250,0');
-  await button(page, 'Import sheet').click();
+  await button(page, 'Import').click();
   await choose(page, 'export.csv', exported);
   await expect(page.getByText('Nothing would change')).toBeVisible();
+});
+
+test('a save that fails offline keeps the typed rate', async ({ server, open }) => {
+  const page = await open(server.verifier, ROTAVATOR);
+  await page.getByLabel('Price per acre').fill('1350');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Write 0 for no minimum charge.')).toBeVisible();
+  await page.getByLabel('Minimum charge').fill('0');
+
+  await page.context().setOffline(true);
+  await button(page, 'Save ₹1,350 per acre').click();
+  await expect(page.getByRole('alert')).toContainText('try again');
+  await page.context().setOffline(false);
+  await button(page, 'Save ₹1,350 per acre').click();
+  await expect.poll(() => priceOf(server, 'rotavator')).toBe(1350);
+});
+
+test("none of the console's code runs when a farmer opens the app", async ({ server, open }) => {
+  const ranFor = async (person) => {
+    const page = await open(person);
+    await page.coverage.startJSCoverage();
+    await page.reload();
+    await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
+    const ran = (await page.coverage.stopJSCoverage()).flatMap(({ source, functions }) =>
+      functions
+        .map(({ ranges: [whole] }) => whole)
+        .filter(({ count, startOffset }) => count > 0 && startOffset > 0)
+        .map(({ startOffset, endOffset }) => source.slice(startOffset, endOffset)),
+    );
+    return ran.some((code) => /\/rates\/states|verifier\.[a-z]/.test(code));
+  };
+  expect(await ranFor(await server.addFarmer())).toBe(false);
+  expect(await ranFor(server.verifier)).toBe(true);
 });
 
 test('a farmer who follows a link to the console is sent home', async ({ server, open }) => {

@@ -3,6 +3,7 @@ import { space } from '@farm/shared/tokens';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { isRefusal } from '@/api';
 import { useTranslation, useWords } from '@/i18n';
 import { discardFile, pickFile, readText } from '@/platform/files';
 import { Button, EmptyState, Note, Screen, Text } from '@/ui';
@@ -32,12 +33,17 @@ export function ImportScreen(): ReactNode {
     discardFile(file);
   };
 
+  const explain = (failure: unknown): string =>
+    isRefusal(failure, 'bad_sheet')
+      ? t('refusals.bad_sheet', { detail: `\n${String(failure.params.detail)}` })
+      : words.failure(failure);
+
   if (data && originalArgs) {
     const { bulk } = originalArgs;
     return <BulkReview subtitle={chosen.name ?? ''} bulk={bulk} preview={data} onBack={reset} />;
   }
 
-  const trouble = error ? words.failure(error) : chosen.trouble;
+  const trouble = error ? explain(error) : chosen.trouble;
   return (
     <Screen
       back

@@ -20,7 +20,7 @@ function Heading(): ReactNode {
         <Text variant="label">{t('verifier.district')}</Text>
       </View>
       {MACHINE_TYPES.map((type) => (
-        <View key={type} style={styles.cell}>
+        <View key={type} style={[styles.cell, styles.top]}>
           <MachineDrawing machineType={type} size={40} />
           <Text variant="label" centred>
             {words.machine(type)}
@@ -34,7 +34,13 @@ function Heading(): ReactNode {
   );
 }
 
-function Cell({ rate, ...subject }: Subject & { rate: Rate | undefined }): ReactNode {
+interface CellProps extends Subject {
+  rate: Rate | undefined;
+  /** The district has other rates, so farmers there will miss this one. */
+  isServed: boolean;
+}
+
+function Cell({ rate, isServed, ...subject }: CellProps): ReactNode {
   const { t } = useTranslation();
   const { region, machineType } = subject;
   const tariff = useTariffWords()(rate ?? null, machineType);
@@ -42,7 +48,7 @@ function Cell({ rate, ...subject }: Subject & { rate: Rate | undefined }): React
   return (
     <Touchable
       label={label}
-      style={[styles.cell, !rate && styles.missing]}
+      style={[styles.cell, !rate && isServed && styles.missing]}
       onPress={() => open.rate(subject)}
     >
       {rate ? (
@@ -53,7 +59,7 @@ function Cell({ rate, ...subject }: Subject & { rate: Rate | undefined }): React
           </Text>
         </>
       ) : (
-        <Text variant="small" tone="danger" centred>
+        <Text variant="small" tone={isServed ? 'danger' : 'muted'} centred>
           {t('verifier.noRate')}
         </Text>
       )}
@@ -79,6 +85,7 @@ function DistrictLine({ region, rates }: DistrictRates): ReactNode {
         <Cell
           key={type}
           region={region}
+          isServed={rates.length > 0}
           machineType={type}
           rate={rates.find(({ machineType }) => machineType === type)}
         />
@@ -110,8 +117,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: space.sm,
+    paddingHorizontal: 2,
     borderLeftWidth: 1,
     borderLeftColor: colour.hairline,
   },
+  top: { justifyContent: 'flex-start' },
   missing: { backgroundColor: colour.dangerTint },
 });

@@ -1,5 +1,4 @@
 import { STATES, districtOf, type State } from '@farm/places/districts';
-import { MACHINE_TYPES } from '@farm/shared';
 import type { DistrictRates } from '@farm/shared/contracts';
 import { useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -8,9 +7,9 @@ import Funnel from 'lucide-react-native/icons/funnel';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTranslation, useWords } from '@/i18n';
-import { Button, Chip, Column, EmptyState, ListRow, QueryView, Row, Screen } from '@/ui';
+import { Button, Chip, Column, EmptyState, QueryView, Row, Screen } from '@/ui';
+import { CoverageRow } from './coverage-row';
 import { useExportSheet } from './export-sheet';
-import { MissingChip } from './missing-chip';
 import { BackToRates, open } from './navigation';
 import { useRateTableQuery } from './rate-admin-api';
 import { RateGrid } from './rate-grid';
@@ -22,7 +21,6 @@ function DistrictList({ districts }: { districts: DistrictRates[] }): ReactNode 
   const { t } = useTranslation();
   const words = useWords();
   const detailOf = ({ rates, missing }: DistrictRates): string | undefined => {
-    if (missing.length === MACHINE_TYPES.length) return undefined;
     if (missing.length === 0) {
       return rates.some(({ isSample }) => isSample) ? t('verifier.sample') : undefined;
     }
@@ -32,11 +30,12 @@ function DistrictList({ districts }: { districts: DistrictRates[] }): ReactNode 
   return (
     <Column>
       {districts.map((district) => (
-        <ListRow
+        <CoverageRow
           key={district.region}
           label={districtOf(district.region)?.name ?? district.region}
           detail={detailOf(district)}
-          trailing={<MissingChip count={district.missing.length} />}
+          rateCount={district.rates.length}
+          missingCount={district.missing.length}
           onPress={() => open.district(district.region)}
         />
       ))}

@@ -1,5 +1,5 @@
 import { STATES, searchDistricts } from '@farm/places/districts';
-import { formatWhole } from '@farm/shared';
+import type { StateCoverage } from '@farm/shared/contracts';
 import Download from 'lucide-react-native/icons/download';
 import Search from 'lucide-react-native/icons/search';
 import Upload from 'lucide-react-native/icons/upload';
@@ -7,8 +7,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { Button, Column, ListRow, QueryView, Row, Screen, Text, TextField } from '@/ui';
+import { CoverageRow } from './coverage-row';
 import { useExportSheet } from './export-sheet';
-import { MissingChip } from './missing-chip';
 import { open } from './navigation';
 import { useCoverageQuery } from './rate-admin-api';
 
@@ -26,6 +26,23 @@ function Matches({ text }: { text: string }): ReactNode {
           label={name}
           detail={stateName}
           onPress={() => open.district(region)}
+        />
+      ))}
+    </Column>
+  );
+}
+
+/** The states that are served come first. */
+function States({ coverage }: { coverage: StateCoverage[] }): ReactNode {
+  const states = [...coverage].sort((a, b) => Math.sign(b.rateCount) - Math.sign(a.rateCount));
+  return (
+    <Column>
+      {states.map(({ state, ...counts }) => (
+        <CoverageRow
+          key={state}
+          label={STATES.find(({ key }) => key === state)?.name ?? state}
+          onPress={() => open.state(state)}
+          {...counts}
         />
       ))}
     </Column>
@@ -67,24 +84,7 @@ export function StatesScreen(): ReactNode {
               {...exportControl}
             />
           </Row>
-          <QueryView query={query}>
-            {(coverage) => (
-              <Column>
-                {coverage.map(({ state, rateCount, missingCount }) => (
-                  <ListRow
-                    key={state}
-                    label={STATES.find(({ key }) => key === state)?.name ?? state}
-                    detail={t('verifier.coverage', {
-                      set: formatWhole(rateCount),
-                      all: formatWhole(rateCount + missingCount),
-                    })}
-                    trailing={<MissingChip count={missingCount} />}
-                    onPress={() => open.state(state)}
-                  />
-                ))}
-              </Column>
-            )}
-          </QueryView>
+          <QueryView query={query}>{(coverage) => <States coverage={coverage} />}</QueryView>
         </>
       )}
     </Screen>
