@@ -105,9 +105,6 @@ export const bookings = pgTable(
     index('bookings_searching_at')
       .using('gist', table.position)
       .where(sql`status = 'searching'`),
-    index('bookings_searching_until')
-      .on(table.searchEndsAt)
-      .where(sql`status = 'searching'`),
     index('bookings_given_up')
       .on(table.farmerId, table.driverId)
       .where(sql`cancelled_by = 'driver'`),
@@ -116,5 +113,7 @@ export const bookings = pgTable(
 export type BookingRow = typeof bookings.$inferSelect;
 
 export const IS_SEARCHING = isOneOf(bookings.status, ['searching']);
+/** The same rows, for queries that have a key. Told the status, the planner may scan every search instead. */
+export const IS_UNANSWERED = sql`(${bookings.acceptedAt} is null and ${bookings.endedAt} is null)`;
 export const IS_ASSIGNED = isOneOf(bookings.status, ASSIGNED_STATUSES);
 export const IS_LIVE = isOneOf(bookings.status, LIVE_STATUSES);

@@ -1,7 +1,10 @@
 import { DURATIONS, LIMITS, MACHINE_TYPES, type MachineType } from '@farm/shared';
 import type { NearbyCounts, NearbyQuery } from '@farm/shared/contracts';
 import { sql, type SQL } from 'drizzle-orm';
+import { IS_SEARCHING, IS_UNANSWERED } from '../bookings/bookings.table';
 import { rowsOf, type Db } from '../db/database';
+import { isAmong } from '../db/fragments';
+import { presence } from '../drivers/drivers.table';
 
 const RADIUS_METRES = LIMITS.matchRadiusKm * 1000;
 
@@ -30,19 +33,35 @@ export interface Offer {
   distanceKm: number;
 }
 
-/** Records, and returns, each eligible pair of open booking and driver in `scope` that is new. */
-export async function makeOffers(db: Db, scope: SQL, now: number): Promise<Offer[]> {
+const IS_NEAR = sql`ST_DWithin(presence.position, bookings.position, ${RADIUS_METRES})`;
+
+// Both searches start from their keys, and `offset 0` holds the planner to that. Left to weigh a
+// spatial join, it plans for longer than the query runs.
+
+/** A booking, paired with the drivers in its range. */
+export function aroundBooking(bookingId: string): SQL {
+  return sql`
+    (select * from bookings where id = ${bookingId} and ${IS_UNANSWERED}) bookings
+    cross join lateral (select * from presence where online and ${IS_NEAR} offset 0) presence`;
+}
+
+/** Drivers, paired with the searches in their range. */
+export function aroundDrivers(driverIds: string[]): SQL {
+  return sql`
+    (select * from presence where ${isAmong(presence.userId, driverIds)}) presence
+    cross join lateral (select * from bookings where ${IS_SEARCHING} and ${IS_NEAR} offset 0) bookings`;
+}
+
+/** Records, and returns, each of these pairs that is eligible and new. */
+export async function makeOffers(db: Db, pairs: SQL, now: number): Promise<Offer[]> {
   const result = await db.execute(sql`
     insert into offers (booking_id, driver_id, distance_km, ends_at)
     select bookings.id, drivers.user_id,
       round(ST_Distance(presence.position, bookings.position)::numeric / 1000, 1),
       bookings.search_ends_at
-    from bookings
-    join presence on ST_DWithin(presence.position, bookings.position, ${RADIUS_METRES})
+    from ${pairs}
     join drivers on drivers.user_id = presence.user_id
-    where ${scope}
-      and bookings.status = 'searching'
-      and bookings.search_ends_at > ${new Date(now).toISOString()}
+    where bookings.search_ends_at > ${new Date(now).toISOString()}
       and ${isAvailable(now)}
       and bookings.machine_type = any(drivers.machine_types)
       and bookings.farmer_id <> drivers.user_id

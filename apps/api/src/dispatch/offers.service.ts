@@ -1,18 +1,18 @@
 import { DAY, MINUTE } from '@farm/shared';
 import type { DriverRequest, NearbyCounts, NearbyQuery } from '@farm/shared/contracts';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, gt, lt } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Account } from '../auth/access';
 import { BookingsService } from '../bookings/bookings.service';
-import { bookings, IS_SEARCHING, type BookingRow } from '../bookings/bookings.table';
+import { bookings, IS_UNANSWERED, type BookingRow } from '../bookings/bookings.table';
 import { Clock } from '../clock';
 import { Database } from '../db/database';
 import { isAmong } from '../db/fragments';
 import { Sweeps } from '../db/sweeps';
-import { drivers, presence } from '../drivers/drivers.table';
+import { drivers } from '../drivers/drivers.table';
 import { Refusal } from '../http/refusal';
 import { Realtime, userRoom } from '../realtime/realtime';
-import { countNearby, makeOffers, type Offer } from './matching';
+import { aroundBooking, aroundDrivers, countNearby, makeOffers, type Offer } from './matching';
 import { offers } from './offers.table';
 import { requestView } from './request-view';
 
@@ -37,20 +37,20 @@ export class OffersService {
 
   /** Should the server die before this runs, each driver's next ping makes the offer. */
   async offerToNearbyDrivers(booking: BookingRow): Promise<void> {
-    const scope = eq(bookings.id, booking.id);
-    this.send(await makeOffers(this.database.db, scope, this.clock.now()), [booking]);
+    const pairs = aroundBooking(booking.id);
+    this.send(await makeOffers(this.database.db, pairs, this.clock.now()), [booking]);
   }
 
   /** For drivers who have just pinged, and so may have become eligible. */
   async offerOpenBookings(driverIds: string[]): Promise<void> {
     const { db } = this.database;
-    const made = await makeOffers(db, isAmong(presence.userId, driverIds), this.clock.now());
+    const made = await makeOffers(db, aroundDrivers(driverIds), this.clock.now());
     if (made.length === 0) return;
     const isOffered = isAmong(
       bookings.id,
       made.map(({ bookingId }) => bookingId),
     );
-    this.send(made, await db.select().from(bookings).where(and(isOffered, IS_SEARCHING)));
+    this.send(made, await db.select().from(bookings).where(and(isOffered, IS_UNANSWERED)));
   }
 
   async requestsFor(driver: Account): Promise<DriverRequest[]> {
@@ -65,7 +65,8 @@ export class OffersService {
           gt(offers.endsAt, new Date(this.clock.now())),
           eq(offers.isDeclined, false),
           eq(drivers.verifyStatus, 'approved'),
-          IS_SEARCHING,
+          sql`${bookings.machineType} = any(${drivers.machineTypes})`,
+          IS_UNANSWERED,
         ),
       )
       .orderBy(desc(bookings.serial));
@@ -86,7 +87,7 @@ export class OffersService {
     await db
       .update(bookings)
       .set({ wasDeclined: true })
-      .where(and(eq(bookings.id, bookingId), IS_SEARCHING, eq(bookings.wasDeclined, false)));
+      .where(and(eq(bookings.id, bookingId), IS_UNANSWERED, eq(bookings.wasDeclined, false)));
     this.realtime.io.to(userRoom(driver.id)).emit('request:gone', { bookingId });
   }
 

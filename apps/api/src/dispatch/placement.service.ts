@@ -17,7 +17,7 @@ import { lockUser } from '../auth/lock-user';
 import { freshRecord, type BookingRecord } from '../bookings/booking-record';
 import { bookingView } from '../bookings/booking-view';
 import { BookingsService } from '../bookings/bookings.service';
-import { bookings, IS_SEARCHING } from '../bookings/bookings.table';
+import { bookings, IS_LIVE, IS_UNANSWERED } from '../bookings/bookings.table';
 import { Clock } from '../clock';
 import { Database, type Db } from '../db/database';
 import { Refusal } from '../http/refusal';
@@ -128,7 +128,7 @@ export class PlacementService {
     return tx
       .select(fields)
       .from(bookings)
-      .where(and(isOwn, IS_SEARCHING, gt(bookings.searchEndsAt, new Date(now))))
+      .where(and(isOwn, IS_LIVE, IS_UNANSWERED, gt(bookings.searchEndsAt, new Date(now))))
       .unionAll(
         tx
           .select(fields)

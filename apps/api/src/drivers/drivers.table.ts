@@ -38,6 +38,7 @@ export const drivers = pgTable(
   },
   (table) => [
     index('drivers_by_status').on(table.verifyStatus, table.submittedAt, table.userId),
+    index('drivers_by_time').on(table.submittedAt, table.userId),
     index('drivers_by_vehicle').on(table.vehicleKey),
     index('drivers_by_licence').on(table.licenceKey),
   ],

@@ -119,3 +119,20 @@ test('a burst of pings is relayed in order and stored, by far fewer statements',
   expect(await trailOf(job)).toHaveLength(path.length);
   expect((await read(farmer, job)).driverLocation).toMatchObject(path.at(-1));
 });
+
+test('no position that the contract allows can fail the batch it shares', async () => {
+  const { driver, job } = await market.jobAfter(['accept']);
+  const places = [
+    [90, 180],
+    [-90, -180],
+    [0, 0],
+    [Number.MIN_VALUE, -Number.MIN_VALUE],
+    [-18.55, -105.75],
+  ];
+  await ok(book(await market.farmer()));
+  for (const [lat, lng] of places) {
+    await ok(driver.post('/drivers/me/ping', { bookingId: job.id, lat, lng }));
+    await ok(driver.get(`/drivers/nearby?lat=${-lat}&lng=${lng}`));
+  }
+  expect(await trailOf(job)).toHaveLength(places.length);
+});
