@@ -134,7 +134,7 @@ test('History pages by id or time, with no gap or repeat', async () => {
   expect(await page('limit=2')).toEqual(made.slice(0, 2));
   expect(await page(`limit=2&before=${made[1].id}`)).toEqual(made.slice(2, 4));
   expect(await page(`before=${made[2].createdAt}`)).toEqual(made.slice(3));
-  expect(await page('before=0000-01-01T00:00:00Z')).toEqual([]);
+  expect((await farmer.get('/bookings?before=0000-01-01T00:00:00Z')).status).toBe(400);
   expect(await page('live=true')).toEqual([]);
 });
 

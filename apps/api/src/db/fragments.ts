@@ -26,14 +26,7 @@ export function newestFirst(
 ): { isOlder: SQL | undefined; order: SQL[] } {
   const order = [desc(time), desc(tieBreak)];
   if (!before) return { isOlder: undefined, order };
-  if (!id.safeParse(before).success) return { isOlder: lt(time, storableTime(before)), order };
+  if (!id.safeParse(before).success) return { isOlder: lt(time, new Date(before)), order };
   const last = sql`select ${time}, ${tieBreak} from ${idColumn.table} where ${idColumn} = ${before}`;
   return { isOlder: sql`(${time}, ${tieBreak}) < (${last})`, order };
-}
-
-const LAST_INSTANT = Date.UTC(9999, 0);
-
-/** ISO 8601 allows years that PostgreSQL does not. */
-function storableTime(text: string): Date {
-  return new Date(Math.min(Math.max(Date.parse(text), 0), LAST_INSTANT));
 }
