@@ -66,3 +66,9 @@ jest.mock('expo-notifications', () => mockDevice.notifications);
 jest.mock('expo-file-system', () => mockDevice.fileSystem);
 jest.mock('expo-document-picker', () => mockDevice.documentPicker);
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
+
+jest.mock('expo-speech', () => ({
+  getAvailableVoicesAsync: jest.fn(async () => []),
+  speak: jest.fn(),
+  stop: jest.fn(),
+}));
