@@ -1,6 +1,8 @@
 import { expect, SAMPLE_PLACE, test } from './support';
 import { acceptRequest, arrive, complete, slideTo, startWork } from './support/driving';
 
+const unsent = (page) => page.getByRole('main').getByText(/Not sent yet/);
+
 test('acceptance check 11: progress made in airplane mode syncs after reconnecting', async ({
   server,
   open,
@@ -18,12 +20,12 @@ test('acceptance check 11: progress made in airplane mode syncs after reconnecti
   await page.context().setOffline(true);
   await slideTo(page, 30);
   await slideTo(page, 60);
-  await expect(page.getByText('Not sent yet: 30%, 60%')).toBeVisible();
+  await expect(unsent(page)).toHaveText('Not sent yet: 30%, 60%');
   expect((await onServer()).progressPct).toBe(0);
 
   await page.context().setOffline(false);
   await expect.poll(onServer).toMatchObject({ progressPct: 60 });
-  await expect(page.getByText(/Not sent yet/)).toBeHidden();
+  await expect(unsent(page)).toBeHidden();
 });
 
 test('a whole job worked while the server is down arrives once it is back', async ({
@@ -41,10 +43,10 @@ test('a whole job worked while the server is down arrives once it is back', asyn
     await startWork(page);
     await slideTo(page, 50);
     await complete(page, 'Cash');
-    await expect(page.getByText('Not sent yet: Arrived, Working, 50%, Completed')).toBeVisible();
+    await expect(unsent(page)).toHaveText('Not sent yet: Arrived, Working, 50%, Completed');
   });
 
-  await expect(page.getByText(/Not sent yet/)).toBeHidden({ timeout: 30_000 });
+  await expect(unsent(page)).toBeHidden({ timeout: 30_000 });
   const booking = await farmer.api(`GET /bookings/${id}`);
   expect(booking).toMatchObject({ status: 'completed', paymentMethod: 'cash', total });
 });

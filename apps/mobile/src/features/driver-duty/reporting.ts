@@ -57,6 +57,7 @@ export function keepReporting(): () => void {
   void start(true);
 
   return () => {
+    if (stage === 'running') store.dispatch(locationTroubleChanged(null));
     stage = 'stopped';
     stopListening();
     clearInterval(watchdog);

@@ -3,14 +3,14 @@ import { Redirect } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { resumed } from '@/api';
+import { BookingStrip } from '@/features/booking/booking-strip';
 import { goOffline, goOnline, LocationNote } from '@/features/driver-duty';
 import { RequestList } from '@/features/driver-requests';
 import { QueueNotes, selectOpenJobs } from '@/features/job-queue';
 import { useUser } from '@/features/session';
 import { useTranslation } from '@/i18n';
 import { useAppDispatch, useAppSelector, type RootState } from '@/store';
-import { MintHeader, Screen, StatusChip, Text } from '@/ui';
-import { JobCard } from './job-card';
+import { MintHeader, Screen, StatusChip } from '@/ui';
 import { NotWorking } from './not-working';
 import { OnlineSwitch } from './online-switch';
 
@@ -49,14 +49,7 @@ export function DriverHomeScreen(): ReactNode {
     >
       <LocationNote />
       <QueueNotes />
-      {job && (
-        <>
-          <Text variant="section" heading>
-            {t('driver.home.nextJob')}
-          </Text>
-          <JobCard job={job} />
-        </>
-      )}
+      {job && <BookingStrip booking={job} />}
       {online ? <RequestList /> : <NotWorking user={user} onGoOnline={toggle} />}
     </Screen>
   );

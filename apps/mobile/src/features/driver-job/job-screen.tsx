@@ -1,6 +1,7 @@
 import { ASSIGNED_STATUSES } from '@farm/shared';
 import type { Booking } from '@farm/shared/contracts';
 import { Redirect, router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Play from 'lucide-react-native/icons/play';
@@ -41,7 +42,8 @@ function OpenJob({ job }: { job: Booking }): ReactNode {
       {job.status === 'in_progress' && <ProgressCard job={job} />}
       <QueueNotes />
       <BookingSummary booking={job} />
-      <SiteMap site={job} routeLine={job.routeLine} height={180} />
+      <FixedPrice price={job} variant="line" />
+      <SiteMap site={job} routeLine={job.routeLine} height={160} />
       <NavigateButton job={job} />
       {job.note ? (
         <Note tone="plain" icon={MessageSquareText} title={t('driver.job.note')}>
@@ -49,8 +51,10 @@ function OpenJob({ job }: { job: Booking }): ReactNode {
         </Note>
       ) : null}
       {job.farmer && <PersonRow side="farmer" person={job.farmer} />}
-      <FixedPrice price={job} />
-      <Note>{t(`price.terms.${job.unit}`)}</Note>
+      <Note tone="plain" icon={Check}>
+        {t(`price.included.${job.unit}`)}
+      </Note>
+      <Note tone="plain">{t(`price.terms.${job.unit}`)}</Note>
       <Column>
         <SlipLink bookingId={job.id} />
         <ReportButtons booking={job} side="driver" />
@@ -80,7 +84,9 @@ function FinishedJob({ job }: { job: Booking }): ReactNode {
 function Job({ booking }: { booking: Booking }): ReactNode {
   const steps = useAppSelector(selectQueuedSteps);
   const job = useMemo(() => withQueuedSteps(booking, steps), [booking, steps]);
-  if (ASSIGNED_STATUSES.includes(job.status)) return <OpenJob job={job} />;
+  // Starting work goes back to the top of the page, where the slider is.
+  const stage = job.status === 'in_progress' ? 'working' : 'coming';
+  if (ASSIGNED_STATUSES.includes(job.status)) return <OpenJob key={stage} job={job} />;
   if (job.status === 'completed') return <FinishedJob job={job} />;
   return <Redirect href={`/booking/${job.id}`} />;
 }

@@ -72,7 +72,7 @@ export function LicenceField({
       <Text variant="label">{t('driver.details.licence')}</Text>
       {isPhoto && (
         <Image
-          role="img"
+          accessible
           aria-label={t('driver.details.licence')}
           source={{ uri: file.uri }}
           resizeMode="contain"

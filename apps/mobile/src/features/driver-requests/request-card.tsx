@@ -2,6 +2,7 @@ import type { DriverRequest } from '@farm/shared/contracts';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Failure } from '@/api';
 import { placeName } from '@/features/booking/place-name';
 import { useTranslation, useWords } from '@/i18n';
@@ -54,12 +55,14 @@ export function RequestCard(props: RequestCardProps): ReactNode {
 
   return (
     <Card testID={`request-${id}`}>
-      <Row gap="md">
-        <MachineDrawing machineType={machineType} size={56} />
-        <Column grow>
-          <Text variant="cardTitle">{words.machine(machineType)}</Text>
-          <Text tone="muted">{words.quantity(request.quantity, request.unit)}</Text>
-        </Column>
+      <Row wrap spread>
+        <Row gap="md" style={styles.machine}>
+          <MachineDrawing machineType={machineType} size={56} />
+          <Column style={styles.machine}>
+            <Text variant="cardTitle">{words.machine(machineType)}</Text>
+            <Text tone="muted">{words.quantity(request.quantity, request.unit)}</Text>
+          </Column>
+        </Row>
         <FixedPrice price={request} variant="compact" />
       </Row>
       <Row gap="md">
@@ -110,3 +113,5 @@ export function RequestCard(props: RequestCardProps): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ machine: { flexShrink: 1, maxWidth: '100%' } });

@@ -39,7 +39,7 @@ test("a driver hears of the farmer's cancel, but not of their own steps", async 
   const driver = onlineDriver();
   const { id, farmer } = await jobFor(driver);
   await renderApp({ as: driver, at: '/driver' });
-  await screen.findByText('Your job');
+  await screen.findByTestId('booking-strip');
   await act(() => fake.as(driver, 'POST /bookings/:id/set-off', id));
   expect(device.tray.size).toBe(0);
   await act(() => fake.as(farmer, 'POST /bookings/:id/cancel', id, { reason: 'weather' }));
