@@ -1,6 +1,6 @@
 import { colour, radius, size as sizes, tileTint } from '@farm/shared/tokens';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES, type Tone } from './tones';
 
@@ -14,13 +14,17 @@ interface IconProps {
 }
 
 /** An icon stands beside its word, so screen readers skip it. */
-export function Icon({ icon: Shape, size = 20, tone = 'default' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Shape,
+  size = 20,
+  tone = 'default',
+}: IconProps): ReactNode {
   return (
     <View aria-hidden>
       <Shape size={size} color={TONES[tone]} />
     </View>
   );
-}
+});
 
 export function IconDisc({ icon, size = sizes.target, tone = 'green' }: IconProps): ReactNode {
   const extent = { width: size, height: size };
