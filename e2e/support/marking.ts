@@ -9,7 +9,7 @@ import {
 } from '@farm/shared';
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export interface Pixel {
+interface Pixel {
   x: number;
   y: number;
 }
@@ -119,7 +119,7 @@ export async function drawField(
 ) {
   const { middle, pixels } = await frame(page, Math.sqrt(acres * SQUARE_METRES_PER_ACRE), at);
   // Taps land on whole pixels, so the nearly square shapes are tried until one has the right area.
-  const nudges = Array.from({ length: 25 }, (_, index) => index - 12);
+  const nudges = Array.from({ length: 61 }, (_, index) => index - 30);
   const shapes = nudges
     .flatMap((wider) => nudges.map((taller) => [wider, taller] as const))
     .sort((a, b) => Math.hypot(...a) - Math.hypot(...b))

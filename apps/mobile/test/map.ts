@@ -1,6 +1,12 @@
 // Drives the phone's map through the events that Mapbox's native view would send.
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+// Mapbox sends its commands to a native view's handle, which the test renderer does not have.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
+  findNodeHandle: () => 1,
+}));
+
 const LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 720 } } };
 
 /** Mapbox's view draws its children only after it has been given a size. */

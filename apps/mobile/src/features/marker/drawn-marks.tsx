@@ -33,7 +33,13 @@ function gripOn(handle: Handle, { selected, select, drag }: Editor): Grip {
 /** A shorter side has no room between its corners for a length or a button. */
 const ROOMY_SIDE_PIXELS = 76;
 
-function Corners({ editor }: { editor: Editor }): ReactNode {
+interface DrawnMarksProps {
+  editor: Editor;
+  /** Lengths are then left out, since one could hide the very spot where the edges cross. */
+  isCrossed: boolean;
+}
+
+function Corners({ editor, isCrossed }: DrawnMarksProps): ReactNode {
   const { t } = useTranslation();
   const viewport = useViewport();
   const { draft, selected } = editor;
@@ -41,7 +47,7 @@ function Corners({ editor }: { editor: Editor }): ReactNode {
   // Of corners that overlap, the one in hand stays, and then the newest.
   const inHand = corners.filter(({ index }) => index === editor.held);
   const shown = spacedOut([...inHand, ...[...corners].reverse()], viewport, [14, 14]);
-  const sides = fieldSides(draft.corners)
+  const sides = fieldSides(isCrossed ? [] : draft.corners)
     .filter(({ ends }) => pixelsBetween(...ends, viewport.zoom) >= ROOMY_SIDE_PIXELS)
     .map((side) => ({ ...side, position: side.middle }));
 
@@ -84,10 +90,10 @@ function Corners({ editor }: { editor: Editor }): ReactNode {
 }
 
 /** The corners or pins on the map. Each can be dragged, or tapped and then given a new place. */
-export function DrawnMarks({ editor }: { editor: Editor }): ReactNode {
+export function DrawnMarks({ editor, isCrossed }: DrawnMarksProps): ReactNode {
   const { t } = useTranslation();
   const { unit, draft } = editor;
-  if (unit === 'acre') return <Corners editor={editor} />;
+  if (unit === 'acre') return <Corners editor={editor} isCrossed={isCrossed} />;
   const first =
     unit === 'km'
       ? { ...PICKUP_BADGE, label: t('marker.pickup') }

@@ -2,7 +2,6 @@ import type { Place } from '@farm/places';
 import { centreOf, type LngLat, type Unit } from '@farm/shared';
 import { cardShadow, colour, radius, space } from '@farm/shared/tokens';
 import { useIsFocused } from 'expo-router';
-import PersonStanding from 'lucide-react-native/icons/person-standing';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,11 +9,10 @@ import { draftEdited, homePlaceChosen, useHomePlace } from '@/features/draft';
 import { VillageMap } from '@/features/map/village-map';
 import { onField, type SavedField } from '@/features/saved-fields';
 import { VillageSearch } from '@/features/village-search';
-import { useTranslation } from '@/i18n';
 import { askLocationPermission } from '@/platform/location';
 import { useAppDispatch } from '@/store';
 import { Column, pageWidth } from '@/ui';
-import { Pin, pixelsBetween, type MapHandle, type Viewport } from '@/ui/map';
+import { HereDot, pixelsBetween, type MapHandle, type Viewport } from '@/ui/map';
 import { DrawnMarks } from './drawn-marks';
 import { cleared, placesOf } from './edits';
 import { CONTROL_STRIP, EditControls, TopControls } from './map-controls';
@@ -34,7 +32,6 @@ const USUAL_SHEET_HEIGHT = 192;
 const SCALE_STRIP = 28;
 
 export function MarkerScreen(): ReactNode {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const home = useHomePlace();
   const editor = useEditor();
@@ -114,10 +111,8 @@ export function MarkerScreen(): ReactNode {
         onPress={onPress}
         onRest={setViewport}
       >
-        {me && (
-          <Pin position={me.position} label={t('marker.you')} sign={PersonStanding} tone="dark" />
-        )}
-        <DrawnMarks editor={editor} />
+        {me && <HereDot position={me.position} />}
+        <DrawnMarks editor={editor} isCrossed={Boolean(shapes.faults?.length)} />
       </VillageMap>
       <View style={[styles.controls, top]}>
         <TopControls

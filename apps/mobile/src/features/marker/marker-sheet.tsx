@@ -94,8 +94,9 @@ export function MarkerSheet({ editor, standing, middle, onSearch }: MarkerSheetP
   const { places, unit, selected } = editor;
   const isLost = !middle && places.length === 0;
 
+  if (standing.waiting) return <GpsStep standing={standing} />;
+
   const content = (): ReactNode => {
-    if (standing.waiting) return <GpsStep standing={standing} />;
     if (selected !== null) return <MoveStep editor={editor} />;
     if (isLost)
       return <Prompt picture={<IconDisc icon={MapPin} />} text={t('marker.findVillage')} />;

@@ -1,13 +1,14 @@
 // What the sheet says while the farmer still has something to do on the map.
 import { colour, size } from '@farm/shared/tokens';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { Button, Column, Row, Text } from '@/ui';
-import { MachineDrawing } from '@/ui/machines/machine-drawing';
 import { DROP_BADGE, PICKUP_BADGE, PinBadge } from '@/ui/map';
 import { removeCorner } from './edits';
+import { TapHint } from './tap-hint';
 import type { Editor } from './use-editor';
 import type { Standing } from './use-standing';
 
@@ -37,9 +38,10 @@ export function Prompt({ picture, text, detail }: PromptProps): ReactNode {
 export function NextTap({ editor, detail }: { editor: Editor; detail?: string | null }): ReactNode {
   const { t } = useTranslation();
   const { unit, target, draft } = editor;
-  const machine = <MachineDrawing machineType={draft.machineType} size={size.target} />;
   const step = (): Omit<PromptProps, 'detail'> => {
-    if (unit === 'hour') return { picture: machine, text: t('marker.tapSite') };
+    if (unit === 'hour') {
+      return { picture: <PinBadge sign={MapPin} large />, text: t('marker.tapSite') };
+    }
     if (target === 'pickup') {
       return { picture: <PinBadge {...PICKUP_BADGE} large />, text: t('marker.tapPickup') };
     }
@@ -50,7 +52,7 @@ export function NextTap({ editor, detail }: { editor: Editor; detail?: string | 
     const picture = <PinBadge sign={String(number)} large />;
     if (target !== null) return { picture, text: t('marker.moveCorner', { number }) };
     if (number > 1) return { picture, text: t('marker.tapNextCorner') };
-    return { picture: machine, text: t('marker.tapCorners') };
+    return { picture: <TapHint />, text: t('marker.tapCorners') };
   };
   return <Prompt {...step()} detail={detail} />;
 }

@@ -1,4 +1,4 @@
-import { metresBetween, placeAway } from '@farm/shared';
+import { placeAway } from '@farm/shared';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { DriverPin, MapCanvas, PinButton } from '.';
@@ -10,7 +10,7 @@ const HERE = [74.4, 18.9];
 const FIELD = [0, 90, 180, 270].map((bearing) => placeAway(HERE, bearing, 60));
 const FOCUS = { places: [HERE], zoom: 17 };
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
-const { RNMBXModule } = NativeModules;
+const { RNMBXModule, RNMBXCameraModule } = NativeModules;
 
 const map = (props) => (
   <MapCanvas token="pk.test" focus={FOCUS} insets={INSETS} shapes={{ field: FIELD }} {...props} />
@@ -23,10 +23,11 @@ async function show(props) {
 
 const markerPlaces = () => nativeViews('RNMBXMarkerView').map(({ props }) => props.coordinate);
 
-function cameraStop() {
-  const { centerCoordinate, zoom } = nativeViews('RNMBXCamera')[0].props.stop;
-  return { centre: JSON.parse(centerCoordinate).geometry.coordinates, zoom };
-}
+const travels = () =>
+  RNMBXCameraModule.updateCameraStop.mock.calls.map(([, { centerCoordinate, zoom }]) => ({
+    centre: JSON.parse(centerCoordinate).geometry.coordinates.map((part) => +part.toFixed(6)),
+    zoom,
+  }));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -77,13 +78,15 @@ it('reports taps, and takes no gestures when nothing listens', async () => {
   });
 });
 
-it('moves for a new focus, and not for controls that grow', async () => {
+it('moves for each new focus, even on the same place, and not for controls that grow', async () => {
   await show();
+  expect(nativeViews('RNMBXCamera')[0].props.defaultStop.zoom).toBe(17);
   await screen.rerenderAsync(map({ insets: { ...INSETS, bottom: 300 } }));
-  expect(metresBetween(cameraStop().centre, HERE)).toBeLessThan(0.01);
+  expect(travels()).toEqual([]);
   await screen.rerenderAsync(map({ focus: { places: [[75, 19]], zoom: 12 } }));
-  expect(metresBetween(cameraStop().centre, [75, 19])).toBeLessThan(0.01);
-  expect(cameraStop().zoom).toBe(12);
+  await screen.rerenderAsync(map({ focus: { places: [[75, 19]], zoom: 12 } }));
+  const there = { centre: [75, 19], zoom: 12 };
+  expect(travels()).toEqual([there, there]);
 });
 
 it('keeps a drag on a pin from the map, and turns it into a place', async () => {

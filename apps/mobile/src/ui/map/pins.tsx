@@ -63,6 +63,25 @@ export function DriverPin({ position }: { position: LngLat }): ReactNode {
   );
 }
 
+/** Where the phone is. */
+export function HereDot({ position }: { position: LngLat }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Anchor position={position}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('marker.you')}
+        collapsable={false}
+        style={styles.here}
+      >
+        <View style={styles.glow} />
+        <View style={styles.dot} />
+      </View>
+    </Anchor>
+  );
+}
+
 interface PinButtonProps extends PinProps {
   selected?: boolean;
   onPress: () => void;
@@ -144,6 +163,22 @@ const styles = StyleSheet.create({
     boxShadow: cardShadow,
   },
   large: { minWidth: 36, height: 36 },
+  here: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center' },
+  glow: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.round,
+    backgroundColor: colour.text,
+    opacity: 0.15,
+  },
+  dot: {
+    width: 16,
+    height: 16,
+    borderRadius: radius.round,
+    borderWidth: 3,
+    borderColor: colour.page,
+    backgroundColor: colour.text,
+  },
   target: { alignItems: 'center', justifyContent: 'center' },
   halo: {
     position: 'absolute',

@@ -1,6 +1,15 @@
+import type { LngLat } from '@farm/shared';
 import { space } from '@farm/shared/tokens';
 import type * as Mapbox from '@rnmapbox/maps';
-import { useEffect, useMemo, useState, type ComponentProps, type ReactNode } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_ZOOM, MIN_ZOOM } from './camera';
 import { GROUND_STYLE, layersOf, sourcesOf } from './style';
@@ -26,7 +35,7 @@ const GESTURES = { doubleTapToZoomInEnabled: false, quickZoomEnabled: false };
 const LOGO_WIDTH = 92;
 
 export function Surface(props: SurfaceProps): ReactNode {
-  const { token, camera, grid, shapes, footer, interactive, onFail } = props;
+  const { token, camera, travelMs, grid, shapes, footer, interactive, onFail } = props;
   const [started, setStarted] = useState(false);
   useEffect(() => {
     startMapbox(token).then(() => setStarted(true), onFail);
@@ -37,11 +46,15 @@ export function Surface(props: SurfaceProps): ReactNode {
     () => ({ layers, sources: sourcesOf(token, grid, shapes) }),
     [layers, token, grid, shapes],
   );
-  // A new array, so that asking for the same place again still brings the map back.
   const stop = useMemo(
-    () => ({ centerCoordinate: [...camera.centre], zoomLevel: camera.zoom }),
+    () => ({ centerCoordinate: camera.centre, zoomLevel: camera.zoom }),
     [camera],
   );
+  // A command and not a prop, since an unchanged prop would not bring back a map that was panned.
+  const mover = useRef<ComponentRef<typeof Mapbox.Camera>>(null);
+  useEffect(() => {
+    mover.current?.setCamera({ ...stop, animationMode: 'easeTo', animationDuration: travelMs });
+  }, [stop, travelMs]);
   if (!started) return null;
 
   const { MapView, Camera, Style } = mapbox();
@@ -62,19 +75,12 @@ export function Surface(props: SurfaceProps): ReactNode {
       scaleBarEnabled={false}
       logoPosition={{ bottom, right: space.sm }}
       attributionPosition={{ bottom, right: space.sm + LOGO_WIDTH }}
-      onPress={({ geometry }) => props.onPress(geometry.coordinates as [number, number])}
+      onPress={({ geometry }) => props.onPress(geometry.coordinates as LngLat)}
       onCameraChanged={({ properties: { center, zoom } }) =>
-        props.onMove({ centre: center as [number, number], zoom })
+        props.onMove({ centre: center as LngLat, zoom })
       }
     >
-      <Camera
-        {...stop}
-        defaultSettings={stop}
-        animationMode="easeTo"
-        animationDuration={props.travelMs}
-        minZoomLevel={MIN_ZOOM}
-        maxZoomLevel={MAX_ZOOM}
-      />
+      <Camera ref={mover} defaultSettings={stop} minZoomLevel={MIN_ZOOM} maxZoomLevel={MAX_ZOOM} />
       <Style json={json as ComponentProps<typeof Style>['json']} />
       {props.children}
     </MapView>
