@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { usePlacesInView } from '@/places';
 import {
   MapCanvas,
@@ -14,7 +14,7 @@ import { useMapToken } from './use-map-token';
 const NAMES_FROM_ZOOM = 9.5;
 const MOST_NAMES = 30;
 
-function VillageNames(): ReactNode {
+const VillageNames = memo(function VillageNames(): ReactNode {
   const viewport = useViewport();
   const bounds = useMemo(
     () => (viewport.zoom >= NAMES_FROM_ZOOM ? visibleBounds(viewport) : null),
@@ -27,7 +27,7 @@ function VillageNames(): ReactNode {
   return spacedOut(villages, viewport, [128, 48]).map(({ name, position }) => (
     <MapLabel key={`${name} ${position.join()}`} position={position} text={name} quiet />
   ));
-}
+});
 
 /** The map with its imagery and the names of the villages in view. */
 export function VillageMap({ children, ...props }: Omit<MapCanvasProps, 'token'>): ReactNode {

@@ -1,7 +1,7 @@
 import { formatWhole, type LngLat } from '@farm/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n';
 import {
   DROP_BADGE,
@@ -16,18 +16,36 @@ import { splitSide, type Handle } from './edits';
 import { fieldSides } from './sides';
 import type { Editor } from './use-editor';
 
-interface Grip {
+interface MarkProps extends Pick<Editor, 'select' | 'drag'> {
+  handle: Handle;
+  position: LngLat;
   selected: boolean;
-  onPress: () => void;
-  onDrag: (to: LngLat, dropped: boolean) => void;
+  /** A JCB's only pin, which needs no letter. */
+  isAlone?: boolean;
 }
 
-function gripOn(handle: Handle, { selected, select, drag }: Editor): Grip {
-  return {
-    selected: selected === handle,
-    onPress: () => select(selected === handle ? null : handle),
-    onDrag: (to, dropped) => drag(handle, to, dropped),
+const Mark = memo(function Mark({ handle, isAlone, select, drag, ...pin }: MarkProps): ReactNode {
+  const { t } = useTranslation();
+  const face = (): Pick<ComponentProps<typeof PinButton>, 'sign' | 'tone' | 'label'> => {
+    if (typeof handle === 'number') {
+      return { sign: String(handle + 1), label: t('marker.corner', { number: handle + 1 }) };
+    }
+    if (isAlone) return { sign: MapPin, label: t('marker.site') };
+    return { ...(handle === 'drop' ? DROP_BADGE : PICKUP_BADGE), label: t(`marker.${handle}`) };
   };
+  return (
+    <PinButton
+      {...pin}
+      {...face()}
+      large={typeof handle === 'string'}
+      onPress={() => select(pin.selected ? null : handle)}
+      onDrag={(to, dropped) => drag(handle, to, dropped)}
+    />
+  );
+});
+
+function gripOn(handle: Handle, { selected, select, drag }: Editor): Omit<MarkProps, 'position'> {
+  return { handle, selected: selected === handle, select, drag };
 }
 
 /** A shorter side has no room between its corners for a length or a button. */
@@ -77,13 +95,7 @@ function Corners({ editor, isCrossed }: DrawnMarksProps): ReactNode {
       {shown
         .sort((a, b) => a.index - b.index)
         .map(({ position, index }) => (
-          <PinButton
-            key={index}
-            position={position}
-            sign={String(index + 1)}
-            label={t('marker.corner', { number: index + 1 })}
-            {...gripOn(index, editor)}
-          />
+          <Mark key={index} position={position} {...gripOn(index, editor)} />
         ))}
     </>
   );
@@ -91,27 +103,13 @@ function Corners({ editor, isCrossed }: DrawnMarksProps): ReactNode {
 
 /** The corners or pins on the map. Each can be dragged, or tapped and then given a new place. */
 export function DrawnMarks({ editor, isCrossed }: DrawnMarksProps): ReactNode {
-  const { t } = useTranslation();
-  const { unit, draft } = editor;
-  if (unit === 'acre') return <Corners editor={editor} isCrossed={isCrossed} />;
-  const first =
-    unit === 'km'
-      ? { ...PICKUP_BADGE, label: t('marker.pickup') }
-      : { sign: MapPin, label: t('marker.site') };
+  const { pickup, drop } = editor.draft;
+  if (editor.unit === 'acre') return <Corners editor={editor} isCrossed={isCrossed} />;
+  const isAlone = editor.unit === 'hour';
   return (
     <>
-      {draft.pickup && (
-        <PinButton position={draft.pickup} large {...first} {...gripOn('pickup', editor)} />
-      )}
-      {unit === 'km' && draft.drop && (
-        <PinButton
-          position={draft.drop}
-          large
-          label={t('marker.drop')}
-          {...DROP_BADGE}
-          {...gripOn('drop', editor)}
-        />
-      )}
+      {pickup && <Mark position={pickup} isAlone={isAlone} {...gripOn('pickup', editor)} />}
+      {drop && !isAlone && <Mark position={drop} {...gripOn('drop', editor)} />}
     </>
   );
 }

@@ -8,7 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSavedFields, type SavedField } from '@/features/saved-fields';
 import { useTranslation } from '@/i18n';
@@ -53,7 +53,7 @@ interface TopControlsProps {
   onField?: (field: SavedField) => void;
 }
 
-export function TopControls(props: TopControlsProps): ReactNode {
+export const TopControls = memo(function TopControls(props: TopControlsProps): ReactNode {
   const { onZoom, onField } = props;
   const { t } = useTranslation();
   const fields = useSavedFields();
@@ -100,7 +100,7 @@ export function TopControls(props: TopControlsProps): ReactNode {
       </Row>
     </Column>
   );
-}
+});
 
 interface EditControlsProps {
   onUndo: (() => void) | null;
@@ -109,7 +109,7 @@ interface EditControlsProps {
 }
 
 /** Clear asks no question, because Undo brings everything back. */
-export function EditControls({ onUndo, onClear, onStand }: EditControlsProps): ReactNode {
+export const EditControls = memo(function EditControls({ onUndo, onClear, onStand }: EditControlsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Row spread testID="marker-tools" style={[pageWidth.narrow, styles.strip]}>
@@ -124,7 +124,7 @@ export function EditControls({ onUndo, onClear, onStand }: EditControlsProps): R
       <Pill icon={Footprints} label={t('marker.markHere')} onPress={onStand} />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   through: { pointerEvents: 'box-none' },

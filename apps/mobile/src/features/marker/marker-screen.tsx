@@ -21,6 +21,7 @@ import { NoLocationSheet } from './no-location-sheet';
 import { crossedSides } from './sides';
 import { useEditor } from './use-editor';
 import { useFocus } from './use-focus';
+import { useHandler } from './use-handler';
 import { useStanding } from './use-standing';
 
 /** Further out than this, a finger covers too much land, so a tap zooms in and marks nothing. */
@@ -30,6 +31,9 @@ const TAP_ZOOM_LEVELS = 3;
 /** Until the sheet has been measured. */
 const USUAL_SHEET_HEIGHT = 192;
 const SCALE_STRIP = 28;
+
+/** On a wider screen the scale bar and credits fit beside the sheet. */
+const DESK_WIDTH = 960;
 
 export function MarkerScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -75,14 +79,21 @@ export function MarkerScreen(): ReactNode {
     const isOff = (pin: LngLat): boolean => pixelsBetween(pin, at, zoom) > (viewport?.width ?? 0);
     if (unit === 'km' && placed.some(isOff)) show(placed, zoom);
   };
-  const onZoom = (levels: number): void => {
+  const onZoom = useHandler((levels: number) => {
     const camera = map.current?.look();
     if (camera) show([camera.centre], camera.zoom + levels);
-  };
-  const onStand = async (): Promise<void> => {
+  });
+  const onStand = useHandler(async () => {
     if ((await askLocationPermission()) === 'granted') standing.start();
     else setOpen('noLocation');
-  };
+  });
+  const onLocate = useHandler(async () => {
+    if (!(await locate())) setOpen('noLocation');
+  });
+  const onUndo = useHandler(() => editor.undo?.());
+  const onClear = useHandler(() => editor.change(cleared(unit, draft)));
+  const onSearch = useHandler(() => setOpen('search'));
+  const onClose = useHandler(() => setOpen(null));
   const onVillage = (place: Place): void => {
     setOpen(null);
     show([place.at]);
@@ -99,7 +110,6 @@ export function MarkerScreen(): ReactNode {
     { paddingTop: safe.top + space.sm },
     { paddingBottom: safe.bottom + space.md },
   ];
-  const onSearch = (): void => setOpen('search');
   return (
     <View role="main" style={styles.screen}>
       <VillageMap
@@ -107,7 +117,7 @@ export function MarkerScreen(): ReactNode {
         focus={focus}
         shapes={shapes}
         insets={insets}
-        footer={sheetHeight}
+        footer={(viewport?.width ?? 0) > DESK_WIDTH ? 0 : sheetHeight}
         onPress={onPress}
         onRest={setViewport}
       >
@@ -118,14 +128,14 @@ export function MarkerScreen(): ReactNode {
         <TopControls
           isLocating={isLocating}
           onSearch={onSearch}
-          onLocate={() => void locate().then((found) => found || setOpen('noLocation'))}
+          onLocate={onLocate}
           onZoom={onZoom}
           onField={places.length === 0 ? onSavedField : undefined}
         />
         <EditControls
-          onUndo={editor.undo}
-          onClear={places.length > 0 ? () => editor.change(cleared(unit, draft)) : null}
-          onStand={() => void onStand()}
+          onUndo={editor.undo && onUndo}
+          onClear={places.length > 0 ? onClear : null}
+          onStand={onStand}
         />
       </View>
       <Column
@@ -141,12 +151,12 @@ export function MarkerScreen(): ReactNode {
         visible={open === 'search'}
         near={middle ?? home?.at ?? null}
         onPick={onVillage}
-        onClose={() => setOpen(null)}
+        onClose={onClose}
       />
       <NoLocationSheet
         visible={open === 'noLocation'}
         onSearch={onSearch}
-        onClose={() => setOpen(null)}
+        onClose={onClose}
       />
     </View>
   );

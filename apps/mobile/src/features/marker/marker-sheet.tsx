@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { placeName } from '@/features/booking/place-name';
 import { PlaceSheet, useQuoteOf, type DraftQuote } from '@/features/draft';
@@ -53,20 +53,12 @@ function Fault({ editor, quote }: { editor: Editor; quote: DraftQuote }): ReactN
   );
 }
 
-function PlaceRow({ quote }: { quote: DraftQuote }): ReactNode {
+const PlaceButton = memo(function PlaceButton({ name }: { name: string }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const name = quote.place && placeName(quote.place);
-  const obstacle = obstacleOf(quote);
-  if (obstacle) return <Note tone="danger">{t(`refusals.${obstacle}`)}</Note>;
-  if (!name) return <View style={styles.place} />;
   return (
     <>
-      <Touchable
-        label={`${name}. ${t('quote.editPlace')}`}
-        style={styles.place}
-        onPress={() => setOpen(true)}
-      >
+      <Touchable label={`${name}. ${t('quote.editPlace')}`} style={styles.place} onPress={() => setOpen(true)}>
         <Icon icon={MapPin} tone="green" />
         <Text variant="label" numberOfLines={2} grow>
           {name}
@@ -76,6 +68,13 @@ function PlaceRow({ quote }: { quote: DraftQuote }): ReactNode {
       <PlaceSheet visible={isOpen} onClose={() => setOpen(false)} />
     </>
   );
+});
+
+function PlaceRow({ quote }: { quote: DraftQuote }): ReactNode {
+  const { t } = useTranslation();
+  const obstacle = obstacleOf(quote);
+  if (obstacle) return <Note tone="danger">{t(`refusals.${obstacle}`)}</Note>;
+  return quote.place ? <PlaceButton name={placeName(quote.place)} /> : <View style={styles.place} />;
 }
 
 interface MarkerSheetProps {

@@ -1,6 +1,6 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n';
 import { openLocationSettings } from '@/platform/location';
 import { Button, Note, Sheet } from '@/ui';
@@ -11,7 +11,7 @@ interface NoLocationSheetProps {
   onClose: () => void;
 }
 
-export function NoLocationSheet({ onSearch, ...sheet }: NoLocationSheetProps): ReactNode {
+export const NoLocationSheet = memo(function NoLocationSheet({ onSearch, ...sheet }: NoLocationSheetProps): ReactNode {
   const { t } = useTranslation();
   const footer = (
     <>
@@ -28,4 +28,4 @@ export function NoLocationSheet({ onSearch, ...sheet }: NoLocationSheetProps): R
       </Note>
     </Sheet>
   );
-}
+});

@@ -5,6 +5,7 @@ import { i18n, words } from '@/i18n';
 import { useAppDispatch } from '@/store';
 import { toast } from '@/ui';
 import { placesOf, put, targetOf, type Handle, type Marks } from './edits';
+import { useHandler } from './use-handler';
 
 export interface Editor {
   /** With a pin that is being dragged at the place it has reached. */
@@ -50,6 +51,11 @@ export function useEditor(): Editor {
     else if (draft.corners.length < LIMITS.maxCorners) toast.info(i18n.t('marker.cornerRefused'));
     else toast.info(words.problem(problem('too_many_corners', { max: LIMITS.maxCorners })));
   };
+  const drag = useHandler((handle: Handle, to: LngLat, dropped: boolean) => {
+    const marks = marksOf(put(saved, handle, to));
+    setDragged(dropped ? null : { handle, marks });
+    if (dropped) change(marks);
+  });
   const previous = history.at(-1);
 
   return {
@@ -66,11 +72,7 @@ export function useEditor(): Editor {
       change(marks);
       return marks;
     },
-    drag: (handle, to, dropped) => {
-      const marks = marksOf(put(saved, handle, to));
-      setDragged(dropped ? null : { handle, marks });
-      if (dropped) change(marks);
-    },
+    drag,
     undo: previous ? () => show(previous, history.slice(0, -1)) : null,
   };
 }

@@ -1,6 +1,6 @@
 import type { LngLat } from '@farm/shared';
 import { colour, radius, space } from '@farm/shared/tokens';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../text';
 import { Anchor } from './surface';
@@ -12,15 +12,21 @@ interface MapLabelProps {
   quiet?: boolean;
 }
 
+const Face = memo(function Face({ text, quiet }: Omit<MapLabelProps, 'position'>): ReactNode {
+  return (
+    <View collapsable={false} style={[styles.label, quiet && styles.quiet]}>
+      <Text variant="caption" numberOfLines={1}>
+        {text}
+      </Text>
+    </View>
+  );
+});
+
 /** A view and not a text layer, which would need glyphs from the network. */
-export function MapLabel({ position, text, quiet }: MapLabelProps): ReactNode {
+export function MapLabel({ position, ...face }: MapLabelProps): ReactNode {
   return (
     <Anchor position={position}>
-      <View collapsable={false} style={[styles.label, quiet && styles.quiet]}>
-        <Text variant="caption" numberOfLines={1}>
-          {text}
-        </Text>
-      </View>
+      <Face {...face} />
     </Anchor>
   );
 }

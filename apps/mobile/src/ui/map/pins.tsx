@@ -1,7 +1,7 @@
 import type { LngLat } from '@farm/shared';
 import { cardShadow, colour, radius, size } from '@farm/shared/tokens';
 import Tractor from 'lucide-react-native/icons/tractor';
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { Icon, type IconShape } from '../icon';
@@ -20,7 +20,7 @@ interface BadgeProps {
 }
 
 /** The face of a pin. It also stands for that pin beside the map. */
-export function PinBadge({ sign, tone = 'green', large }: BadgeProps): ReactNode {
+export const PinBadge = memo(function PinBadge({ sign, tone = 'green', large }: BadgeProps): ReactNode {
   const ink = tone === 'white' ? 'default' : 'inverse';
   return (
     <View aria-hidden style={[styles.badge, fills[tone], large && styles.large]}>
@@ -33,7 +33,7 @@ export function PinBadge({ sign, tone = 'green', large }: BadgeProps): ReactNode
       )}
     </View>
   );
-}
+});
 
 export const PICKUP_BADGE = { sign: 'A', tone: 'green' } as const;
 export const DROP_BADGE = { sign: 'B', tone: 'red' } as const;
@@ -64,7 +64,7 @@ export function DriverPin({ position }: { position: LngLat }): ReactNode {
 }
 
 /** Where the phone is. */
-export function HereDot({ position }: { position: LngLat }): ReactNode {
+export const HereDot = memo(function HereDot({ position }: { position: LngLat }): ReactNode {
   const { t } = useTranslation();
   return (
     <Anchor position={position}>
@@ -80,7 +80,7 @@ export function HereDot({ position }: { position: LngLat }): ReactNode {
       </View>
     </Anchor>
   );
-}
+});
 
 interface PinButtonProps extends PinProps {
   selected?: boolean;

@@ -1,13 +1,13 @@
 import { formatWhole } from '@farm/shared';
 import { colour, space } from '@farm/shared/tokens';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { Text } from '../text';
 import { scaleOf } from './grid';
 import { useViewport } from './viewport-context';
 
-export function ScaleBar({ footer }: { footer: number }): ReactNode {
+export const ScaleBar = memo(function ScaleBar({ footer }: { footer: number }): ReactNode {
   const { t } = useTranslation();
   const { metres, pixels } = scaleOf(useViewport());
   const [place, length] = [{ bottom: footer + space.xs }, { width: pixels }];
@@ -21,7 +21,7 @@ export function ScaleBar({ footer }: { footer: number }): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scale: {
