@@ -136,11 +136,16 @@ test('corners are dragged, moved, inserted, deleted, cleared and brought back', 
 
 test('a field that is too small or too large says its size and the limit', async ({ mark }) => {
   const page = await mark('plough');
+  for (const zoom of [16, 15, 14]) {
+    await mapReady(page);
+    await button(page, 'Zoom out').click();
+    await expect.poll(() => zoomOf(page)).toBe(zoom);
+  }
+  await tapAll(page, rectangle(await clearing(page), 150));
+  await expect(page.getByRole('alert')).toHaveText(/11\d[.\d]* acres.*50 acres/);
+  await button(page, 'Clear all').click();
   await drawField(page, { acres: 0.09 });
   await expect(page.getByRole('alert')).toHaveText(/0\.09 acre.*0\.1 acre/);
-  await button(page, 'Clear all').click();
-  await drawField(page, { acres: 51 });
-  await expect(page.getByRole('alert')).toHaveText(/51(\.0)? acres.*50 acres/);
   await expect(nextButton(page)).toBeDisabled();
 });
 

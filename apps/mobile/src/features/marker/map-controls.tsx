@@ -109,7 +109,11 @@ interface EditControlsProps {
 }
 
 /** Clear asks no question, because Undo brings everything back. */
-export const EditControls = memo(function EditControls({ onUndo, onClear, onStand }: EditControlsProps): ReactNode {
+export const EditControls = memo(function EditControls({
+  onUndo,
+  onClear,
+  onStand,
+}: EditControlsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Row spread testID="marker-tools" style={[pageWidth.narrow, styles.strip]}>

@@ -153,11 +153,7 @@ export function MarkerScreen(): ReactNode {
         onPick={onVillage}
         onClose={onClose}
       />
-      <NoLocationSheet
-        visible={open === 'noLocation'}
-        onSearch={onSearch}
-        onClose={onClose}
-      />
+      <NoLocationSheet visible={open === 'noLocation'} onSearch={onSearch} onClose={onClose} />
     </View>
   );
 }

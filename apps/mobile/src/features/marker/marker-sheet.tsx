@@ -58,7 +58,11 @@ const PlaceButton = memo(function PlaceButton({ name }: { name: string }): React
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Touchable label={`${name}. ${t('quote.editPlace')}`} style={styles.place} onPress={() => setOpen(true)}>
+      <Touchable
+        label={`${name}. ${t('quote.editPlace')}`}
+        style={styles.place}
+        onPress={() => setOpen(true)}
+      >
         <Icon icon={MapPin} tone="green" />
         <Text variant="label" numberOfLines={2} grow>
           {name}
@@ -74,7 +78,11 @@ function PlaceRow({ quote }: { quote: DraftQuote }): ReactNode {
   const { t } = useTranslation();
   const obstacle = obstacleOf(quote);
   if (obstacle) return <Note tone="danger">{t(`refusals.${obstacle}`)}</Note>;
-  return quote.place ? <PlaceButton name={placeName(quote.place)} /> : <View style={styles.place} />;
+  return quote.place ? (
+    <PlaceButton name={placeName(quote.place)} />
+  ) : (
+    <View style={styles.place} />
+  );
 }
 
 interface MarkerSheetProps {

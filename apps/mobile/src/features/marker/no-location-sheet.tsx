@@ -11,7 +11,10 @@ interface NoLocationSheetProps {
   onClose: () => void;
 }
 
-export const NoLocationSheet = memo(function NoLocationSheet({ onSearch, ...sheet }: NoLocationSheetProps): ReactNode {
+export const NoLocationSheet = memo(function NoLocationSheet({
+  onSearch,
+  ...sheet
+}: NoLocationSheetProps): ReactNode {
   const { t } = useTranslation();
   const footer = (
     <>

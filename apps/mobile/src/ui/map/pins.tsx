@@ -20,7 +20,11 @@ interface BadgeProps {
 }
 
 /** The face of a pin. It also stands for that pin beside the map. */
-export const PinBadge = memo(function PinBadge({ sign, tone = 'green', large }: BadgeProps): ReactNode {
+export const PinBadge = memo(function PinBadge({
+  sign,
+  tone = 'green',
+  large,
+}: BadgeProps): ReactNode {
   const ink = tone === 'white' ? 'default' : 'inverse';
   return (
     <View aria-hidden style={[styles.badge, fills[tone], large && styles.large]}>
