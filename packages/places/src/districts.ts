@@ -93,7 +93,7 @@ export function searchDistricts(text: string): District[] {
   const typed = romanise(text.trim());
   const costOf = (district: District): number =>
     Math.min(
-      ...keysOf(district).map(distanceTo),
+      ...keysOf(district).map((listed) => distanceTo(listed)),
       district.name.toLowerCase().includes(typed) ? SLIP / 2 : Infinity,
       district.stateName.toLowerCase().startsWith(typed) ? SLIP - 1 : Infinity,
     );

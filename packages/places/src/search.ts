@@ -81,20 +81,21 @@ function bestMatches(tiles: Tile[], typed: string, scope: SearchScope): Match[] 
   const kmTo = 'near' in scope ? kmFrom(scope.near) : undefined;
   const regionStart = 'state' in scope ? `${scope.state}/` : '';
   const best: Match[] = [];
+  let toBeat = Infinity;
   for (const tile of tiles) {
     const { keys, rows, sounds, firstLaterWord } = spellingsOf(tile);
     for (let entry = 0; entry < keys.length; entry++) {
       if (!soundsClose(typedSounds, sounds[entry]!)) continue;
-      const distance = distanceTo(keys[entry]!);
-      if (distance === Infinity) continue;
       const row = rows[entry]!;
-      const cost =
-        distance +
+      const handicap =
         (entry < firstLaterWord ? 0 : LATER_WORD_COST) +
         (kmTo ? remotenessCost(kmTo(tile.lng(row), tile.lat(row))) : 0) -
         tile.file.size[row]! * BONUS_PER_POPULATION_DIGIT;
-      if (cost >= (best[RESULTS - 1]?.cost ?? Infinity)) continue;
-      if (tile.region(row).startsWith(regionStart)) rank(best, { tile, row, cost });
+      if (handicap >= toBeat) continue;
+      const cost = handicap + distanceTo(keys[entry]!, toBeat - handicap);
+      if (cost >= toBeat || !tile.region(row).startsWith(regionStart)) continue;
+      rank(best, { tile, row, cost });
+      toBeat = best[RESULTS - 1]?.cost ?? Infinity;
     }
   }
   return best;

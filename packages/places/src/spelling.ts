@@ -85,10 +85,11 @@ function changesFrom(typed: string): Uint8Array {
 /**
  * Measures how far listed keys are from a typed one, or gives Infinity when one is too far. It is
  * a weighted edit distance with swaps, in which the typed key may stop short of the listed one.
+ * A caller that has no use for distances over some ceiling saves time by passing it.
  */
-export function spellingDistanceFrom(typed: string): (listed: string) => number {
+export function spellingDistanceFrom(typed: string): (listed: string, ceiling?: number) => number {
   const size = typed.length;
-  const limit = Math.min(2 * SLIP, size > 2 ? 2 * size + 2 : 0);
+  const forgiven = Math.min(2 * SLIP, size > 2 ? 2 * size + 2 : 0);
   const codes = Array.from(typed, (letter) => letter.charCodeAt(0));
   const gaps = codes.map((code) => GAP[code]!);
   const changes = Array.from(typed, changesFrom);
@@ -96,7 +97,8 @@ export function spellingDistanceFrom(typed: string): (listed: string) => number 
   for (let i = 0; i < size; i++) start[i + 1] = start[i]! + gaps[i]!;
   const columns = [start.slice(), start.slice(), start.slice()];
 
-  return (listed) => {
+  return (listed, ceiling = forgiven) => {
+    const limit = Math.floor(Math.min(forgiven, ceiling));
     let best = Infinity;
     let before = start;
     let last = start;

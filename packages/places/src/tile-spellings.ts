@@ -30,17 +30,18 @@ export function soundsOf(key: string): number {
 export function soundsClose(typed: number, listed: number): boolean {
   const missing = (typed & ~listed) >> 12;
   if ((missing & (missing - 1)) !== 0) return false;
-  if ((typed & 0xf) === (listed & 0xf)) return true;
-  const second = (typed >> 4) & 0xf;
-  if (second === 0) return (typed & 0xf) === ((listed >> 4) & 0xf) || (typed & 0xf) === 0;
-  const known = (typed & 0xf00) === 0 ? 0xf : 0xff;
-  const rest = (typed >> 4) & known;
-  return (
-    rest === ((listed >> 4) & known) ||
-    rest === (listed & known) ||
-    (typed & 0xff) === ((listed >> 4) & 0xff) ||
-    (second === (listed & 0xf) && (typed & 0xf) === ((listed >> 4) & 0xf))
-  );
+  const t1 = typed & 0xf;
+  const t2 = (typed >> 4) & 0xf;
+  const t3 = (typed >> 8) & 0xf;
+  const l1 = listed & 0xf;
+  const l2 = (listed >> 4) & 0xf;
+  const l3 = (listed >> 8) & 0xf;
+  if (t1 === l1) return t3 === 0 || t2 === l2 || t2 === l3 || t3 === l2 || t3 === l3;
+  if (t2 === 0) return t1 === 0 || t1 === l2;
+  const firstIsWrong = t2 === l2 && (t3 === 0 || t3 === l3);
+  const firstIsExtra = t2 === l1 && (t3 === 0 || t3 === l2);
+  const firstIsMissingOrSwapped = t1 === l2 && (t2 === l3 || t2 === l1);
+  return firstIsWrong || firstIsExtra || firstIsMissingOrSwapped;
 }
 
 const SHORTEST_LATER_WORDS = 4;

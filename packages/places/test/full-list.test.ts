@@ -33,7 +33,10 @@ async function accuracyOf(files, habitations) {
 }
 
 describe('with the full village list', { timeout: 300_000 }, () => {
-  if (!TEST_DATA_DIR) return it.skip('not run');
+  if (!TEST_DATA_DIR) {
+    it.skip('not run');
+    return;
+  }
   const lists = { starter: buildList(), full: buildList(join(TEST_DATA_DIR, 'villages.csv.gz')) };
 
   it('builds every row, and finds a village by position and by its Marathi name', async () => {
@@ -42,6 +45,12 @@ describe('with the full village list', { timeout: 300_000 }, () => {
     const [found] = await index.search('राळेगण सिद्धी', { near: [73.86, 18.52] });
     expect(found).toMatchObject({ subdistrict: 'Parner', region: 'maharashtra/ahilyanagar' });
     expect((await index.locate(found.at)).place).toEqual(found);
+  });
+
+  it('leaves no divided district of the starter list without places', () => {
+    const listed = new Set(lists.starter.places.map(({ region }) => region));
+    const divided = Object.values(newer).flatMap(({ from }) => from);
+    expect(divided.filter((region) => !listed.has(region))).toEqual([]);
   });
 
   it('gives most surveyed habitations the right district from the starter list', async () => {

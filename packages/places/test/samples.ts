@@ -36,7 +36,7 @@ const SLIPS: [RegExp, (found: string, random: Random) => string][] = [
 
 function misspell(name: string, random: Random): string {
   const [pattern, slip] = pick(SLIPS, random);
-  const found = pick([...name.matchAll(pattern)], random) as RegExpExecArray | undefined;
+  const found: RegExpExecArray | undefined = pick([...name.matchAll(pattern)], random);
   if (!found) return misspell(name, random);
   const typed =
     name.slice(0, found.index) + slip(found[0], random) + name.slice(found.index + found[0].length);
