@@ -26,7 +26,7 @@ export interface Foundations {
 @Module({})
 export class CoreModule {
   constructor(database: Database, sweeps: Sweeps) {
-    sweeps.every('database', 10 * MINUTE, () => database.maintain());
+    sweeps.chore('database', 5 * MINUTE, () => database.maintain());
   }
 
   static on(foundations: Foundations): DynamicModule {

@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import type { Role } from '@farm/shared';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFailed, onTestFinished, vi } from 'vitest';
 import { clientOf } from './client';
 import { newPhone, VERIFIER_PHONES } from './server';
 
@@ -37,6 +37,14 @@ export function launch(file: string, args: string[], options = {}) {
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text) => (run.output += text));
   }
+  onTestFailed(() =>
+    console.error(
+      run.output
+        .split('\n')
+        .filter((line) => /error/i.test(line))
+        .join('\n'),
+    ),
+  );
   onTestFinished(async () => void (await run.stop('SIGKILL')));
   return run;
 }

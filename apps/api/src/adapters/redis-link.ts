@@ -3,6 +3,13 @@ import type { Redis } from 'ioredis';
 import type { Log } from '../log';
 import { OperatorError } from '../operator-error';
 
+/** Events are only a cue. Queued through an outage, they would fill memory and arrive stale. */
+function dropUnsendable(client: Redis): void {
+  const publish = client.publish.bind(client);
+  client.publish = async (channel, message) =>
+    client.status === 'ready' ? publish(channel, message).catch(() => 0) : 0;
+}
+
 /** The connections that join several nodes. Both are undefined on a single node. */
 export class RedisLink {
   private constructor(
@@ -20,6 +27,7 @@ export class RedisLink {
       retryStrategy: (tries) => Math.min(tries * 100, SECOND),
     });
     const subscriber = client.duplicate();
+    dropUnsendable(client);
     const link = new RedisLink(client, subscriber);
 
     let fault: Error | undefined;

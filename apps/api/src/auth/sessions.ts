@@ -19,6 +19,8 @@ interface Session {
   expiresAt: number;
 }
 
+type ById = Map<string, Session>;
+
 interface Claims {
   userId: string;
   sessionId: string;
@@ -36,7 +38,7 @@ export class Sessions {
   private readonly sign: (claims: object) => string;
   private readonly verify: (token: string) => { sub: string };
   private readonly verified = new LRUCache<string, Claims>({ max: CACHED_USERS });
-  private readonly byUser: Cache<Map<string, Session>>;
+  private readonly byUser: Cache<ById>;
   private readonly watchers: ((userId?: string) => Promise<void>)[] = [];
 
   constructor(
@@ -92,9 +94,16 @@ export class Sessions {
     const claims = this.verified.get(token) ?? this.claimsOf(token);
     if (!claims) return null;
     const known = this.byUser.get(claims.userId, () => this.load(claims.userId));
-    return known instanceof Promise
-      ? known.then((loaded) => this.use(loaded.get(claims.sessionId)))
-      : this.use(known.get(claims.sessionId));
+    const session = known instanceof Promise ? undefined : known.get(claims.sessionId);
+    return session ? this.use(session) : this.lookFurther(claims, known);
+  }
+
+  /** A session opened on another node a moment ago may not be in memory yet. */
+  private async lookFurther(
+    { userId, sessionId }: Claims,
+    known: ById | Promise<ById>,
+  ): Promise<Account | null> {
+    return this.use((await known).get(sessionId) ?? (await this.load(userId)).get(sessionId));
   }
 
   private claimsOf(token: string): Claims | null {
@@ -125,7 +134,7 @@ export class Sessions {
     return session.account;
   }
 
-  private async load(id: string): Promise<Map<string, Session>> {
+  private async load(id: string): Promise<ById> {
     const rows = await this.database.db
       .select({
         sessionId: sessions.id,

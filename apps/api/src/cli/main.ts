@@ -73,14 +73,16 @@ async function main(): Promise<void> {
   await command.run(files[0] ?? '', flags);
 }
 
-// The data folder holds licences and keys.
-process.umask(0o077);
-
-try {
-  await main();
-  process.exit(0);
-} catch (error) {
+/** Node's own report of an error could print a query's values, so it goes through the log. */
+async function fail(error: unknown): Promise<never> {
   if (error instanceof OperatorError) console.error(error.message);
   else new (await import('../log')).Log('error').error('the command failed', error);
   process.exit(1);
 }
+
+// The data folder holds licences and keys.
+process.umask(0o077);
+process.on('uncaughtException', (error) => void fail(error));
+
+await main().catch(fail);
+process.exit(0);

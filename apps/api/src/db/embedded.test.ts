@@ -26,6 +26,12 @@ it('syncs each commit to disk', async () => {
   }
 });
 
+it('vacuums, since PGlite has no autovacuum', async () => {
+  await database.maintain();
+  const { rows } = await db.execute(sql`select reltuples from pg_class where relname = 'notes'`);
+  expect(rows).toEqual([{ reltuples: 3 }]);
+});
+
 it("logs a failed query without the query's values", async () => {
   const lines = [];
   const log = new Log('error', { write: (line) => lines.push(line) });

@@ -5,6 +5,7 @@ interface Sweep {
   name: string;
   everyMs: number;
   work: () => Promise<unknown>;
+  isChore?: boolean;
   running?: Promise<void>;
   timer?: NodeJS.Timeout;
 }
@@ -22,9 +23,14 @@ export class Sweeps implements OnApplicationBootstrap, OnModuleDestroy {
     this.sweeps.push({ name, everyMs, work });
   }
 
+  /** Upkeep that changes nothing a user sees, so neither the start nor `runAll` waits for it. */
+  chore(name: string, everyMs: number, work: () => Promise<unknown>): void {
+    this.sweeps.push({ name, everyMs, work, isChore: true });
+  }
+
   /** Runs each sweep now, after any run that is under way. */
   async runAll(): Promise<void> {
-    for (const sweep of this.sweeps) {
+    for (const sweep of this.sweeps.filter(({ isChore }) => !isChore)) {
       await sweep.running;
       await this.run(sweep);
     }
