@@ -46,7 +46,7 @@ test('acceptance check 3: a crossing field shows an error and Next stays disable
   await expect(nextButton(page)).toBeDisabled();
   await expect.poll(() => drawn(page)).toContain('fault');
   expect(await drawn(page)).not.toContain('field');
-  expect(await middleOf(page, 'Corner 3')).toEqual(d);
+  await expect.poll(() => middleOf(page, 'Corner 3')).toEqual(d);
 
   await button(page, 'Fix the order').click();
   await expect(nextButton(page)).toHaveText(/^Next · ₹/);
@@ -107,15 +107,15 @@ test('corners are dragged, moved, inserted, deleted, cleared and brought back', 
   await page.mouse.move(inside.x, inside.y, { steps: 8 });
   await expect(quantity(page)).toHaveText(/^1\.\d+ acres$/);
   await page.mouse.up();
-  expect(await middleOf(page, 'Corner 3')).toEqual(inside);
-  expect(await middleOf(page, 'Corner 1')).toEqual(first);
+  await expect.poll(() => middleOf(page, 'Corner 3')).toEqual(inside);
+  await expect.poll(() => middleOf(page, 'Corner 1')).toEqual(first);
   await button(page, 'Undo').click();
   await expect(quantity(page)).toHaveText('2.0 acres');
 
   await button(page, 'Corner 3').click();
   await tapAll(page, [inside]);
   await expect(quantity(page)).toHaveText(/^1\.\d+ acres$/);
-  expect(await middleOf(page, 'Corner 3')).toEqual(inside);
+  await expect.poll(() => middleOf(page, 'Corner 3')).toEqual(inside);
   await button(page, 'Undo').click();
 
   await button(page, 'Corner 2').click();
@@ -159,7 +159,7 @@ test('a trolley has two pins, which can be swapped', async ({ mark }) => {
 
   const drop = await middleOf(page, 'Drop');
   await button(page, 'Swap pickup and drop').click();
-  expect(await middleOf(page, 'Pickup')).toEqual(drop);
+  await expect.poll(() => middleOf(page, 'Pickup')).toEqual(drop);
   await expect(quantity(page)).toHaveText('12.0 km');
 });
 
