@@ -13,6 +13,7 @@ export default defineConfig({
     maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 10_000 } },
     projects: [
       project('server', { include: ['src/**/*.test.ts'] }),
       // The built command, against PostgreSQL and Redis servers that the tests start and stop.

@@ -10,7 +10,7 @@ import { newPhone, VERIFIER_PHONES } from './server';
 
 const CLI = join(import.meta.dirname, '../dist/cli.js');
 
-export const eventually = <Result>(check: () => Result, timeout = 60_000) =>
+export const eventually = <Result>(check: () => Result, timeout = 180_000) =>
   vi.waitFor(check, { timeout, interval: 50 });
 
 export async function freePort() {

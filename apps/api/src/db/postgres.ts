@@ -51,6 +51,8 @@ export class PostgresDatabase extends Database {
     const connection = {
       connectionString: url,
       connectionTimeoutMillis: 5 * SECOND,
+      // PostGIS functions look costly to the planner, which would then compile short queries.
+      options: '-c jit=off',
       keepAlive: true,
       keepAliveInitialDelayMillis: 10 * SECOND,
     };

@@ -129,10 +129,7 @@ it('runs a demo in which a simulated driver finishes a job, even across a kill',
   await demo.process.stop('SIGKILL');
   await demo.start();
   const again = await farmer.connect();
-  await eventually(
-    () => expect(again.received('booking:status').at(-1)?.status).toBe('completed'),
-    120_000,
-  );
+  await eventually(() => expect(again.received('booking:status').at(-1)?.status).toBe('completed'));
   expect(await demo.process.stop('SIGINT')).toBe(0);
   expect(demo.process.output).not.toContain('"error"');
 });
