@@ -13,6 +13,9 @@ export const TEXT_LIMITS = {
 export type TextPart = keyof typeof TEXT_LIMITS;
 export const TEXT_PARTS = Object.keys(TEXT_LIMITS) as TextPart[];
 
+/** Written the same in every language. Older numbers look different, and are taken too. */
+export const USUAL_SHAPES = { vehicleReg: 'MH 01 AA 1234', licenceNo: 'MH01 20110012345' };
+
 export interface Application extends Record<TextPart, string> {
   machineTypes: MachineType[];
   /** Null keeps the file that the server already has. */

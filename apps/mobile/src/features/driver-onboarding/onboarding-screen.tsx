@@ -16,6 +16,7 @@ import {
   faultsIn,
   selectEdits,
   TEXT_LIMITS,
+  USUAL_SHAPES,
   type TextPart,
 } from './application-slice';
 import { LicenceField } from './licence-field';
@@ -26,8 +27,8 @@ const NUMBER_PLATE: TextInputProps = { autoCapitalize: 'characters', autoCorrect
 const TYPING: Record<TextPart, TextInputProps> = {
   name: { autoCapitalize: 'words', autoComplete: 'name' },
   village: { autoCapitalize: 'words', autoCorrect: false },
-  vehicleReg: { ...NUMBER_PLATE, placeholder: 'MH 01 AA 1234' },
-  licenceNo: { ...NUMBER_PLATE, placeholder: 'MH01 20110012345' },
+  vehicleReg: { ...NUMBER_PLATE, placeholder: USUAL_SHAPES.vehicleReg },
+  licenceNo: { ...NUMBER_PLATE, placeholder: USUAL_SHAPES.licenceNo },
 };
 
 function Introduction({ driver }: Pick<User, 'driver'>): ReactNode {

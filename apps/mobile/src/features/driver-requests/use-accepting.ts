@@ -11,7 +11,7 @@ import { requestRemoved } from './requests-slice';
 /** After these the request can never be this driver's. */
 const CLOSING = new Set(['already_taken', 'booking_cancelled', 'booking_expired', 'not_found']);
 
-export interface Attempt {
+interface Attempt {
   request: DriverRequest;
   /** Null while the call is on its way. */
   failure: Failure | null;

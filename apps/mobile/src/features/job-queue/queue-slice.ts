@@ -49,7 +49,7 @@ export const selectQueue = registerSlice(slice, { saved: 'person' });
 export const { stepQueued, stepSettled, refusalRead } = slice.actions;
 
 /** Setting off is a side effect of Navigate, so the driver does not think of it as a step. */
-export function selectUnsentCount(state: RootState): number {
+function selectUnsentCount(state: RootState): number {
   return selectQueue(state).steps.filter(({ step }) => step.action !== 'set-off').length;
 }
 
