@@ -1,11 +1,12 @@
-import { isLive, SECOND } from '@farm/shared';
+import { isLive, MINUTE, SECOND, type Side } from '@farm/shared';
 import { useEffect } from 'react';
 import { useServerEvent } from '@/realtime';
 import { startListening, store, useAppDispatch, useAppSelector } from '@/store';
 import { bookingsApi } from './bookings-api';
 import { bookingReceived, refreshBooking, selectBooking, selectBookings } from './bookings-store';
 
-const SLOW_POLL = 30 * SECOND;
+/** A driver's app runs all day, and the only news for it is a cancel, so it spends less data. */
+const POLL_EVERY: Record<Side, number> = { farmer: 30 * SECOND, driver: 2 * MINUTE };
 
 /** A booking that the live list no longer has ended while the phone was not listening. */
 function refreshEndedUnheard(): () => void {
@@ -25,13 +26,15 @@ function refreshEndedUnheard(): () => void {
  * Keeps the phone's bookings as the server has them. Events are only a cue: the list is also
  * fetched on each reconnection, and slowly while anything is live.
  */
-export function useBookingSync(): void {
+export function useBookingSync(side: Side): void {
   const dispatch = useAppDispatch();
   const hasLive = useAppSelector((state) =>
     selectBookings(state).some(({ status }) => isLive(status)),
   );
   useEffect(() => refreshEndedUnheard(), []);
-  bookingsApi.useGetLiveBookingsQuery(undefined, { pollingInterval: hasLive ? SLOW_POLL : 0 });
+  bookingsApi.useGetLiveBookingsQuery(undefined, {
+    pollingInterval: hasLive ? POLL_EVERY[side] : 0,
+  });
 
   useServerEvent('booking:status', ({ bookingId, version }) => {
     const known = selectBooking(store.getState(), bookingId);

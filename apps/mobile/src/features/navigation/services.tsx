@@ -1,3 +1,4 @@
+import type { Side } from '@farm/shared';
 import { useEffect, type ReactNode } from 'react';
 import { useConnection } from '@/api';
 import { useBookingSync } from '@/features/booking/use-booking-sync';
@@ -28,11 +29,11 @@ export function SignedInServices(): ReactNode {
   useAccountSync();
   usePush();
   const role = useAppSelector((state) => selectUser(state)?.role);
-  return role === 'farmer' || role === 'driver' ? <BookingServices /> : null;
+  return role === 'farmer' || role === 'driver' ? <BookingServices side={role} /> : null;
 }
 
-function BookingServices(): ReactNode {
-  useBookingSync();
+function BookingServices({ side }: { side: Side }): ReactNode {
+  useBookingSync(side);
   useBookSettling();
   return null;
 }
