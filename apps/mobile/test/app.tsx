@@ -5,6 +5,7 @@ import { store as routerStore } from 'expo-router/build/global-state/router-stor
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { Toast } from 'toastify-react-native';
 import { api } from '@/api';
 import { languageChosen } from '@/features/language/language-slice';
 import { restoreSession, signIn, startSession } from '@/features/session/lifecycle';
@@ -18,6 +19,8 @@ export { phone } from './phone';
 export { fake, replaceFake } from './server';
 
 async function closeApp() {
+  // A toast's timer would outlive the test.
+  await act(async () => Toast.hide());
   await cleanupAsync();
   store.dispatch(api.util.resetApiState());
   await flushSavedState();

@@ -37,11 +37,10 @@ function checkEach(texts, complain) {
 }
 
 if (asked.length === 0) {
-  test('every folder is one of the languages', () => {
-    assert.deepEqual(
-      folders.filter((folder) => !LANGUAGES.includes(folder)),
-      [],
-    );
+  test('each language has a folder', () => {
+    // The first three are written with the screens. The other eight are translated together.
+    const wanted = folders.length > 3 ? LANGUAGES : ['en', 'hi', 'ta'];
+    assert.deepEqual([...folders].sort(), [...wanted].sort());
   });
 
   test('every refusal has words', () => {

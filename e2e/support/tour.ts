@@ -1,0 +1,68 @@
+import AxeBuilder from '@axe-core/playwright';
+import { LANGUAGES, type Language } from '@farm/shared';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { layoutFaults } from './layout-faults';
+import { PHONE, SMALL_PHONE, capture, saveContactSheet } from './screenshots';
+import { stringsIn } from './strings';
+
+const asked = process.env.TEST_LANGUAGES ?? 'en,hi,ta';
+export const TOURED_LANGUAGES = asked === 'all' ? LANGUAGES : (asked.split(',') as Language[]);
+
+async function accessFaults(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `axe ${id}: ${nodes[0]?.html.replace(/ (class|style)=".*?"/g, '').slice(0, 160)}`);
+}
+
+/** A walk through screens in one language, which gathers their pictures and their faults. */
+export function tourOf(page: Page, language: Language) {
+  const t = stringsIn(language);
+  const faults = new Set<string>();
+  const pictures: Buffer[] = [];
+
+  /** Words on the page, by their key. Any value fits a placeholder. */
+  function wording(key: string) {
+    const escaped = t(key, { skipInterpolation: true }).replace(/[.*+?^$()|[\]\\]/g, '\\$&');
+    return new RegExp(`^${escaped.replace(/\{\{.*?\}\}/g, '.+')}$`);
+  }
+  const text = (key: string) => page.getByText(wording(key)).filter({ visible: true }).first();
+
+  return {
+    t,
+    go: (path: string) => page.goto(`/app${path}`),
+    tap: (key: string) => page.getByRole('button', { name: wording(key) }).last().click(),
+    tab: (key: string) => page.getByRole('tab', { name: t(key) }).click(),
+
+    /** Checks the screen at both sizes, once the words with this key, or this element, are on it. */
+    async look(name: string, ready: string | Locator) {
+      await expect(typeof ready === 'string' ? text(ready) : ready.first()).toBeVisible();
+      await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+      for (const size of [SMALL_PHONE, PHONE]) {
+        await page.setViewportSize(size);
+        const picture = await capture(page, name);
+        if (size === SMALL_PHONE) pictures.push(picture);
+        for (const fault of await layoutFaults(page)) faults.add(`${name}: ${fault}`);
+      }
+      // Roles, names and contrast are the same in every language.
+      if (language !== 'en') return;
+      for (const fault of await accessFaults(page)) faults.add(`${name}: ${fault}`);
+    },
+
+    /** From now on the server fails this route. */
+    fail: (pathname: string) =>
+      page.route(
+        (url) => url.pathname === pathname,
+        (route) =>
+          route.fulfill({
+            status: 500,
+            json: { code: 'server_error', message: t('refusals.server_error'), params: {} },
+          }),
+      ),
+
+    async finish(name: string) {
+      await saveContactSheet(page, `${name}-${language}`, pictures);
+      expect([...faults]).toEqual([]);
+    },
+  };
+}
