@@ -1,10 +1,10 @@
-// Every screen and state, at 320 and 360 wide. TEST_LANGUAGES=all covers the eleven languages.
-// Contact sheets go to output/sheets.
+// Every screen and state, at 320 and 360 wide. TEST_LANGUAGES=all covers the eleven languages,
+// and TEST_LANGUAGES=ml@2 Malayalam with text at 200%. Contact sheets go to output/sheets.
 import { DURATIONS, placeAway } from '@farm/shared';
 import { DEFAULT_REGION, SAMPLE_PLACE, expect, test } from './support';
 import { layoutFaults } from './support/layout-faults';
-import { drawField, mapReady, nextButton, placePin, placePins } from './support/marking';
-import { TOURED_LANGUAGES, tourOf } from './support/tour';
+import { drawField, mapReady, nextButton, placePins } from './support/marking';
+import { READERS, tourOf } from './support/tour';
 
 const NEARBY = placeAway(SAMPLE_PLACE, 90, 5000);
 const LONG_NAME = 'Venkatanarasimha Raju Chintalapudi';
@@ -27,10 +27,12 @@ test('the layout check finds each kind of fault', async ({ page }) => {
   ]);
 });
 
-for (const language of TOURED_LANGUAGES) {
-  test(`account screens in ${language}`, async ({ server, open }) => {
-    const page = await open(null, { language });
-    const { t, go, tap, tab, look, finish } = tourOf(page, language);
+for (const reader of READERS) {
+  const phone = { language: reader.language, textScale: reader.textScale };
+
+  test(`account screens in ${reader.name}`, async ({ server, open }) => {
+    const page = await open(null, phone);
+    const { t, go, tap, tab, look, finish } = tourOf(page, reader);
     await look('language', 'account.chooseLanguage');
     await tap('common.continue');
     await tap('account.sendCode');
@@ -57,16 +59,17 @@ for (const language of TOURED_LANGUAGES) {
     await finish('account');
   });
 
-  test(`booking screens in ${language}`, async ({ server, open }) => {
+  test(`booking screens in ${reader.name}`, async ({ server, open }) => {
     await server.addRates();
-    const page = await open(await server.addFarmer(LONG_NAME), { language });
-    const { t, go, tap, look, finish } = tourOf(page, language);
+    const page = await open(await server.addFarmer(LONG_NAME), phone);
+    const { t, go, tap, look, finish } = tourOf(page, reader);
     await look('home', 'home.per.acre');
     await go('/machine/harvester');
     await look('machine', 'home.whatItDoes');
     for (const [machine, mark] of [
       ['trolley', placePins],
-      ['jcb', placePin],
+      // The JCB takes the trolley's pickup as its pin.
+      ['jcb', mapReady],
       ['rotavator', drawField],
     ] as const) {
       await go('/farmer');
@@ -88,14 +91,14 @@ for (const language of TOURED_LANGUAGES) {
     await finish('booking');
   });
 
-  test(`tracking screens in ${language}`, async ({ server, open }) => {
+  test(`tracking screens in ${reader.name}`, async ({ server, open }) => {
     await server.addRates();
     const farmer = await server.addFarmer();
     const driver = await server.addDriver({ name: LONG_NAME, at: NEARBY });
     const { id } = await server.book(farmer, 'sprayer');
     const step = (action, body?) => driver.api(`POST /bookings/${id}/${action}`, body);
-    const page = await open(farmer, { language, path: `/booking/${id}` });
-    const { go, tap, tab, look, fail, finish } = tourOf(page, language);
+    const page = await open(farmer, { ...phone, path: `/booking/${id}` });
+    const { t, go, tap, tab, look, fail, finish } = tourOf(page, reader);
     await look('searching', 'booking.searching.message');
     await step('accept');
     await look('tracking', 'tracking.verified');
@@ -114,7 +117,7 @@ for (const language of TOURED_LANGUAGES) {
     await look('expired', 'booking.ended.retry');
     await server.book(farmer, 'harvester');
     await go('/farmer');
-    await look('home-live', 'common.status.searching');
+    await look('home-live', page.getByText(t('common.status.searching')));
     await tab('common.history');
     await look('history', 'common.status.expired');
     const unknown = '00000000-0000-4000-8000-000000000000';
@@ -124,10 +127,10 @@ for (const language of TOURED_LANGUAGES) {
     await finish('tracking');
   });
 
-  test(`onboarding screens in ${language}`, async ({ server, open }) => {
+  test(`onboarding screens in ${reader.name}`, async ({ server, open }) => {
     const driver = await server.addDriver({ approved: false });
-    const page = await open(driver, { language, at: null });
-    const { go, tap, look, finish } = tourOf(page, language);
+    const page = await open(driver, { ...phone, at: null });
+    const { go, tap, look, finish } = tourOf(page, reader);
     await look('pending', 'driver.pending.message');
     await server.verifier.api(`POST /verifier/drivers/${driver.id}/reject`, { reason: 'Blurred' });
     await go('/driver');
@@ -137,10 +140,10 @@ for (const language of TOURED_LANGUAGES) {
     await finish('onboarding');
   });
 
-  test(`driver screens in ${language}`, async ({ server, open }) => {
+  test(`driver screens in ${reader.name}`, async ({ server, open }) => {
     await server.addRates();
-    const page = await open(await server.addDriver({ name: LONG_NAME }), { language, at: NEARBY });
-    const { go, tap, tab, look, finish } = tourOf(page, language);
+    const page = await open(await server.addDriver({ name: LONG_NAME }), { ...phone, at: NEARBY });
+    const { go, tap, tab, look, finish } = tourOf(page, reader);
     await look('driver-resting', 'driver.home.restingTitle');
     await tab('common.tabs.jobs');
     await look('jobs-empty', 'driver.jobs.noneTitle');
@@ -166,10 +169,10 @@ for (const language of TOURED_LANGUAGES) {
     await finish('driver');
   });
 
-  test(`verifier screens in ${language}`, async ({ server, open }) => {
+  test(`verifier screens in ${reader.name}`, async ({ server, open }) => {
     await server.addRates();
-    const page = await open(server.verifier, { language });
-    const { go, tab, look, fail, finish } = tourOf(page, language);
+    const page = await open(server.verifier, phone);
+    const { go, tab, look, fail, finish } = tourOf(page, reader);
     await look('rates', 'verifier.import');
     await tab('common.tabs.reports');
     await look('reports-empty', 'verifier.noReports');

@@ -19,6 +19,8 @@ interface PhoneOptions {
   at?: LngLat | null;
   viewport?: { width: number; height: number };
   timezoneId?: string;
+  /** The browser's text size setting. 2 is 200%. */
+  textScale?: number;
 }
 
 interface Fixtures {
@@ -56,7 +58,7 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const uncaught: string[] = [];
     await provide(async (person, options = {}) => {
-      const { path = '/', language = 'en', at = SAMPLE_PLACE, ...device } = options;
+      const { path = '/', language = 'en', at = SAMPLE_PLACE, textScale, ...device } = options;
       const localStorage = person ? await storageOf(person, language) : [];
       const context = await browser.newContext({
         baseURL: server.url,
@@ -70,6 +72,10 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       context.on('weberror', (failure) => uncaught.push(String(failure.error().stack)));
       const page = await context.newPage();
+      if (textScale) {
+        const devTools = await context.newCDPSession(page);
+        await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+      }
       await page.goto(`/app${path}`);
       return page;
     });

@@ -8,7 +8,7 @@ function findFaults(targetSize: number): string[] {
   const top = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
   const isShown = (element: Element) =>
     element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
-    !element.closest('[aria-hidden=true], [data-testid=map], noscript');
+    !element.closest('[aria-hidden=true], [data-testid=map], [data-testid=map] + div, noscript');
 
   function boxesOf(node: Node, from: number, to: number) {
     const range = document.createRange();
@@ -21,7 +21,12 @@ function findFaults(targetSize: number): string[] {
   function inView(line: DOMRect, holder: Element, text: string) {
     // An Indian font's box is much taller than its letters.
     const inset = line.height / 4;
-    const box = { left: line.left, right: line.right, top: line.top + inset, bottom: line.bottom - inset };
+    const box = {
+      left: line.left,
+      right: line.right,
+      top: line.top + inset,
+      bottom: line.bottom - inset,
+    };
     let [scrollsAcross, scrollsDown] = [false, false];
     for (let parent: Element | null = holder; parent; parent = parent.parentElement) {
       const { overflowX, overflowY, display } = getComputedStyle(parent);
@@ -65,7 +70,8 @@ function findFaults(targetSize: number): string[] {
     }
   }
 
-  const controls = 'button, input, textarea, [role=button], [role=radio], [role=checkbox], [role=tab], [role=switch], [role=link]';
+  const controls =
+    'button, input, textarea, [role=button], [role=radio], [role=checkbox], [role=tab], [role=switch], [role=link]';
   for (const control of top.querySelectorAll<HTMLElement>(controls)) {
     if (isShown(control) && Math.min(control.offsetWidth, control.offsetHeight) < targetSize) {
       faults.add(`small target: ${control.ariaLabel ?? control.textContent}`);

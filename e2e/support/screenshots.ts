@@ -28,7 +28,9 @@ export async function shoot(page: Page, name: string, sizes = [PHONE, SMALL_PHON
 
 /** Lays pictures side by side in `output/sheets/<name>.png`. It uses up the page. */
 export async function saveContactSheet(page: Page, name: string, pictures: Buffer[]) {
-  const images = pictures.map((png) => `<img src="data:image/png;base64,${png.toString('base64')}" hspace=4 vspace=4>`);
+  const images = pictures.map(
+    (png) => `<img src="data:image/png;base64,${png.toString('base64')}" hspace=4 vspace=4>`,
+  );
   await page.goto('about:blank');
   await page.setViewportSize({ width: 2320, height: SMALL_PHONE.height });
   await page.setContent(`<body bgcolor=gray>${images.join('')}</body>`);

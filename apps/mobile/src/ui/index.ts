@@ -16,5 +16,6 @@ export { BookingStatusChip, StatusChip } from './status-chip';
 export { TabBar, type Tab } from './tab-bar';
 export { Text } from './text';
 export { TextField } from './text-field';
+export { useTextScale } from './text-scale';
 export { toast } from './toast';
 export { Touchable } from './touchable';

@@ -8,7 +8,8 @@ import { useFont } from './fonts';
 import { Icon, type IconShape } from './icon';
 import { Column, Row } from './layout';
 import { scriptOf } from './scripts';
-import { Text } from './text';
+import { Text, mostGrowth } from './text';
+import { OWN_TEXT_SCALE } from './text-scale';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -44,6 +45,8 @@ export function TextField({
   const [isFocused, setFocused] = useState(false);
   const variant = large ? 'section' : 'body';
   const { fontSize, weight } = typeScale[variant];
+  const growth = mostGrowth(fontSize);
+  const figures = { fontSize: fontSize * Math.min(OWN_TEXT_SCALE, growth) };
   const font = useFont(scriptOf(input.value || (input.placeholder ?? '')), weight);
   const count = countCharacters(input.value);
   const fault = count > max ? t('refusals.text_too_long', { max }) : error;
@@ -62,8 +65,9 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(fault)}
           placeholderTextColor={colour.textMuted}
+          maxFontSizeMultiplier={growth}
           selectionColor={colour.leaf}
-          style={[styles.input, font, { fontSize }, input.multiline && styles.tall, style]}
+          style={[styles.input, font, figures, input.multiline && styles.tall, style]}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -3,6 +3,7 @@ import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useFont, type Weight } from './fonts';
 import { scriptOf, splitByScript } from './scripts';
+import { OWN_TEXT_SCALE } from './text-scale';
 import { TONES, type Tone } from './tones';
 
 interface TextProps extends NativeTextProps {
@@ -12,6 +13,11 @@ interface TextProps extends NativeTextProps {
   /** Takes the rest of its row. */
   grow?: boolean;
   heading?: boolean;
+}
+
+/** Headings are large already. Doubled, one long word would fill a screen. */
+export function mostGrowth(fontSize: number): number {
+  return Math.max(1.4, 32 / fontSize);
 }
 
 /** Text in the font of its own script, whatever language the app is in. */
@@ -29,11 +35,14 @@ export function Text({
   const parts = Children.toArray(children);
   const wording = parts.filter((part) => typeof part === 'string').join('');
   const font = useFont(scriptOf(wording), weight);
-  const look = { fontSize, lineHeight, color: TONES[tone] };
+  const growth = rest.maxFontSizeMultiplier ?? mostGrowth(fontSize);
+  const scale = rest.allowFontScaling === false ? 1 : Math.min(OWN_TEXT_SCALE, growth);
+  const look = { fontSize: fontSize * scale, lineHeight: lineHeight * scale, color: TONES[tone] };
   const isMixed = splitByScript(wording).length > 1;
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
+      maxFontSizeMultiplier={growth}
       style={[styles.text, look, font, centred && styles.centred, grow && styles.grow, style]}
       {...rest}
     >

@@ -7,7 +7,8 @@ import { sourcesIn, textsOf } from './catalogue';
 const WORDED =
   /^(aria-label|accessibility(Label|Hint)|alt|body|children|detail|error|hint|message|placeholder|subtitle|title|\w*[lL]abel)$/;
 
-const BRANDS = ['Mapbox'];
+/** A brand, or a sample number plate, reads the same in every language. */
+const UNTRANSLATED = /^(Mapbox|[A-Z]{2} ?\d[\dA-Z ]+)$/;
 
 function nodesOf({ file, text }) {
   const nodes = [];
@@ -46,7 +47,7 @@ const keys = [...textsOf('en').keys()].map((key) => key.replace(/_(one|other)$/,
 function literalsIn(source) {
   return nodesOf(source)
     .filter((node) => /\p{L}/u.test(partsOf(node).join('')) && isShown(node))
-    .filter((node) => !keys.includes(node.text) && !BRANDS.includes(node.text))
+    .filter((node) => !keys.includes(node.text) && !UNTRANSLATED.test(node.text ?? ''))
     .map((node) => `${source.file}: ${node.getText().trim()}`);
 }
 
@@ -65,15 +66,17 @@ test('no screen has literal words', () => {
 });
 
 test('every key is used', () => {
-  // A template such as `machines.${type}` uses every key that it could spell.
+  // A template such as `machines.${type}` uses every key that it could spell, and the name of
+  // a group uses the keys in it.
   const patterns = sourcesIn('apps/mobile/src', 'apps/api/src')
     .flatMap(nodesOf)
     .map(partsOf)
     .filter(([head]) => /^\w+\.[\w.-]*$/.test(head ?? ''))
     .map((parts) => parts.map((part) => part.replace(/\W/g, '\\$&')).join('[\\w-]+'));
-  const used = new RegExp(`^(${[...new Set(patterns)].join('|')})$`);
+  const used = new RegExp(`^(${[...new Set(patterns)].join('|')})(\\.[\\w-]+)?$`);
   assert.deepEqual(
-    keys.filter((key) => !used.test(key)),
+    // The phone shows the permission prompts, from the files that app.config.ts makes of them.
+    keys.filter((key) => !used.test(key) && !key.startsWith('permissions.')),
     [],
   );
 });

@@ -1,10 +1,10 @@
 import { LANGUAGES, LANGUAGE_DETAILS, type Language } from '@farm/shared';
 import { space } from '@farm/shared/tokens';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { showLanguage, useLanguage, useTranslation } from '@/i18n';
 import { useAppDispatch } from '@/store';
-import { ChoiceRow, Note, Row } from '@/ui';
+import { ChoiceRow, Note, Row, useTextScale } from '@/ui';
 import { languageChosen } from './language-slice';
 
 /** Two fit across the smallest phone. Large text leaves room for one. */
@@ -16,7 +16,7 @@ export function LanguageGrid(): ReactNode {
   const current = useLanguage();
   const dispatch = useAppDispatch();
   const [hasFailed, setFailed] = useState(false);
-  const room = { minWidth: TILE_WIDTH * useWindowDimensions().fontScale };
+  const room = { flexBasis: TILE_WIDTH * useTextScale() };
 
   const choose = async (language: Language): Promise<void> => {
     try {
@@ -48,5 +48,12 @@ export function LanguageGrid(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: 0, paddingLeft: space.md, paddingRight: space.sm },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '40%',
+    gap: 0,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+  },
 });
