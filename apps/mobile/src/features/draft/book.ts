@@ -45,7 +45,10 @@ const slice = createSlice({
     sendingBegan: () => ({ isSending: true, fault: null }),
     sendingEnded: (_, { payload }: PayloadAction<string | null>) => ({ ...idle, fault: payload }),
   },
-  extraReducers: (builder) => builder.addCase(draftEdited, (state) => ({ ...state, fault: null })),
+  extraReducers: (builder) =>
+    builder.addCase(draftEdited, (state) => {
+      state.fault = null;
+    }),
 });
 
 export const selectBookCall = registerSlice(slice);

@@ -1,18 +1,40 @@
-import { radius, space, colour } from '@farm/shared/tokens';
+import { isLive } from '@farm/shared';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { draftReplaced, EMPTY_DRAFT, useBook, useDraft, useQuoteOf } from '@/features/draft';
-import { useTranslation, useWords } from '@/i18n';
+import { useKnownBookings, useUnsettledBooking } from '@/features/booking/use-bookings';
+import {
+  draftReplaced,
+  EMPTY_DRAFT,
+  useBook,
+  useDraft,
+  useQuoteOf,
+  useRebooking,
+} from '@/features/draft';
+import { useTranslation } from '@/i18n';
 import { useAppDispatch } from '@/store';
-import { Column, ConfirmSheet, IconButton, Note, Row, Text, Touchable } from '@/ui';
-import { MachineDrawing } from '@/ui/machines/machine-drawing';
+import { ConfirmSheet, IconButton, Note } from '@/ui';
+import { ShortcutCard } from './shortcut-card';
 
-/** The way back into a booking that was left half made, or sent and never answered. */
+function RepeatCard(): ReactNode {
+  const { t } = useTranslation();
+  const { bookAgain } = useRebooking();
+  const [latest] = useKnownBookings();
+  const unsettled = useUnsettledBooking();
+  if (!latest || isLive(latest.status) || latest === unsettled) return null;
+  return (
+    <ShortcutCard
+      title={t('booking.bookAgain')}
+      machineType={latest.machineType}
+      measure={latest}
+      onPress={() => bookAgain(latest)}
+    />
+  );
+}
+
+/** The way back into an unanswered Book or a half-made draft. With neither, it offers the last job. */
 export function DraftCard(): ReactNode {
   const { t } = useTranslation();
-  const words = useWords();
   const dispatch = useAppDispatch();
   const draft = useDraft();
   const { measure } = useQuoteOf(draft);
@@ -23,23 +45,15 @@ export function DraftCard(): ReactNode {
     const action = { label: t('common.continue'), onPress: () => router.navigate('/quote') };
     return <Note tone="danger" title={t('quote.unanswered.title')} action={action} />;
   }
-  if (draft.corners.length === 0 && !draft.pickup) return null;
+  if (draft.corners.length === 0 && !draft.pickup) return <RepeatCard />;
 
-  const machine = words.machine(draft.machineType);
   return (
-    <Row gap="xs" style={styles.card}>
-      <Touchable
-        style={styles.resume}
-        onPress={() => router.navigate(measure ? '/quote' : '/mark')}
-      >
-        <MachineDrawing machineType={draft.machineType} size={48} />
-        <Column grow>
-          <Text variant="strong">{t('home.resume')}</Text>
-          <Text variant="small" tone="muted">
-            {measure ? `${machine} · ${words.quantity(measure.quantity, measure.unit)}` : machine}
-          </Text>
-        </Column>
-      </Touchable>
+    <ShortcutCard
+      title={t('home.resume')}
+      machineType={draft.machineType}
+      measure={measure}
+      onPress={() => router.navigate(measure ? '/quote' : '/mark')}
+    >
       <IconButton icon={X} label={t('home.discard')} onPress={() => setAsking(true)} />
       <ConfirmSheet
         danger
@@ -52,11 +66,6 @@ export function DraftCard(): ReactNode {
         }}
         onClose={() => setAsking(false)}
       />
-    </Row>
+    </ShortcutCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: space.sm, borderRadius: radius.card, backgroundColor: colour.sunken },
-  resume: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-});

@@ -1,4 +1,5 @@
 import { unitOf } from '@farm/shared';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { resumed } from '@/api';
 import { BookingStrip } from '@/features/booking/booking-strip';
@@ -24,11 +25,13 @@ function OpenBookings(): ReactNode {
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isInFront = useIsFocused();
   const openDraft = useOpenDraft();
   return (
     <Screen header={<HomeHeader />} onRefresh={() => dispatch(resumed())}>
       <OpenBookings />
-      <DraftCard />
+      {/* Behind the map, it would price the draft again at every corner. */}
+      {isInFront && <DraftCard />}
       <SavedFields
         onBook={(field, machineType) =>
           openDraft(
