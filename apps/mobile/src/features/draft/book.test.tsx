@@ -47,7 +47,7 @@ test('a lost reply is settled by itself, at the first price', async () => {
   const farmer = await openWithDraft();
   fake.loseNextReply('POST /bookings');
   await tap(BOOK);
-  await screen.findByText(UNANSWERED);
+  await waitFor(async () => expect(await bookingsOf(farmer)).toHaveLength(1));
   fake.setRate({ ...ROTAVATOR_RATE, pricePerUnit: 1500 });
   await bookingOpens();
   expect(await bookingsOf(farmer)).toMatchObject([{ total: 2600 }]);

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLanguage, useTranslation, useWords } from '@/i18n';
-import { Skeleton, Text, Touchable } from '@/ui';
+import { Skeleton, Text, Touchable, useTextScale } from '@/ui';
 import { MachineDrawing, tintOf } from '@/ui/machines/machine-drawing';
 import { useLocalRates } from './use-local-rates';
 import { useOpenDraft } from './use-open-draft';
@@ -13,7 +13,8 @@ import { useOpenDraft } from './use-open-draft';
 const THREE_ACROSS = { usual: 280, longWords: 360 };
 
 function useLayout(): { isThreeAcross: boolean; hasLongWords: boolean } {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
   const { script } = LANGUAGE_DETAILS[useLanguage()];
   const hasLongWords = script === 'tamil' || script === 'malayalam';
   const needed = THREE_ACROSS[hasLongWords ? 'longWords' : 'usual'];

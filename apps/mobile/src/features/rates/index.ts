@@ -1,4 +1,4 @@
 export { AvailabilityNote } from './availability-note';
-export { rateCorrected, type DistrictRates, type KnownRates, type LocalRate } from './rates-slice';
+export { rateCorrected, type DistrictRates, type KnownRates } from './rates-slice';
 export { useNearbyCounts } from './use-nearby-counts';
 export { useRates } from './use-rates';

@@ -3,7 +3,7 @@ import type { Rate } from '@farm/shared/contracts';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { registerSlice } from '@/store';
 
-export interface LocalRate extends Tariff {
+interface LocalRate extends Tariff {
   isSample: boolean;
 }
 
