@@ -1,8 +1,10 @@
+import type { LngLat } from '@farm/shared';
 import { memo, useMemo, type ReactNode } from 'react';
 import { usePlacesInView } from '@/places';
 import {
   MapCanvas,
   MapLabel,
+  pixelOffset,
   spacedOut,
   useViewport,
   visibleBounds,
@@ -14,7 +16,13 @@ import { useMapToken } from './use-map-token';
 const NAMES_FROM_ZOOM = 9.5;
 const MOST_NAMES = 30;
 
-const VillageNames = memo(function VillageNames(): ReactNode {
+const VillageNames = memo(function VillageNames({
+  top,
+  bottom,
+}: {
+  top: number;
+  bottom: number;
+}): ReactNode {
   const viewport = useViewport();
   const bounds = useMemo(
     () => (viewport.zoom >= NAMES_FROM_ZOOM ? visibleBounds(viewport) : null),
@@ -24,7 +32,11 @@ const VillageNames = memo(function VillageNames(): ReactNode {
     name,
     position: at,
   }));
-  return spacedOut(villages, viewport, [128, 48]).map(({ name, position }) => (
+  const isUncovered = ({ position }: { position: LngLat }): boolean => {
+    const y = pixelOffset(viewport.centre, position, viewport.zoom)[1] + viewport.height / 2;
+    return y > top && y < viewport.height - bottom;
+  };
+  return spacedOut(villages.filter(isUncovered), viewport, [128, 48]).map(({ name, position }) => (
     <MapLabel key={`${name} ${position.join()}`} position={position} text={name} quiet />
   ));
 });
@@ -33,7 +45,7 @@ const VillageNames = memo(function VillageNames(): ReactNode {
 export function VillageMap({ children, ...props }: Omit<MapCanvasProps, 'token'>): ReactNode {
   return (
     <MapCanvas {...props} token={useMapToken()}>
-      <VillageNames />
+      <VillageNames top={props.insets.top} bottom={props.insets.bottom} />
       {children}
     </MapCanvas>
   );

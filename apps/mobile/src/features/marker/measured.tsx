@@ -7,9 +7,10 @@ import type { ReactNode } from 'react';
 import { draftEdited } from '@/features/draft';
 import { useTranslation, useWords } from '@/i18n';
 import { useAppDispatch } from '@/store';
-import { Column, IconButton, Row, Text } from '@/ui';
+import { IconButton } from '@/ui';
 import { MachineDrawing } from '@/ui/machines/machine-drawing';
 import { swapPins } from './edits';
+import { Prompt } from './steps';
 import type { Editor } from './use-editor';
 
 function HourButtons({ hours }: { hours: number }): ReactNode {
@@ -56,18 +57,12 @@ export function Measured({
   const inLocal = local && t(`marker.${local.unit}`, { amount: local.amount });
   const detail = unit === 'km' ? t('marker.straightLine') : inLocal;
   return (
-    <Row>
-      <MachineDrawing machineType={draft.machineType} size={size.target} />
-      <Column grow role="status" aria-live="polite">
-        <Text variant="section" testID="marked-quantity">
-          {words.quantity(quantity, unit)}
-        </Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
+    <Prompt
+      picture={<MachineDrawing machineType={draft.machineType} size={size.target} />}
+      text={words.quantity(quantity, unit)}
+      detail={detail}
+      isFigure
+    >
       {unit === 'km' && (
         <IconButton
           kind="sunken"
@@ -77,6 +72,6 @@ export function Measured({
         />
       )}
       {unit === 'hour' && <HourButtons hours={quantity} />}
-    </Row>
+    </Prompt>
   );
 }

@@ -16,20 +16,30 @@ interface PromptProps {
   picture: ReactNode;
   text: string;
   detail?: string | null;
+  /** For the quantity, which is what the farmer checks. */
+  isFigure?: boolean;
+  /** Controls at the end of the row. */
+  children?: ReactNode;
 }
 
-export function Prompt({ picture, text, detail }: PromptProps): ReactNode {
+export function Prompt({ picture, text, detail, isFigure, children }: PromptProps): ReactNode {
   return (
-    <Row gap="md" style={styles.prompt}>
+    <Row style={styles.prompt}>
       {picture}
       <Column grow role="status" aria-live="polite">
-        <Text variant="strong">{text}</Text>
+        <Text
+          variant={isFigure ? 'section' : 'strong'}
+          testID={isFigure ? 'marked-quantity' : undefined}
+        >
+          {text}
+        </Text>
         {detail ? (
           <Text variant="small" tone="muted">
             {detail}
           </Text>
         ) : null}
       </Column>
+      {children}
     </Row>
   );
 }

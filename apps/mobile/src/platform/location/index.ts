@@ -1,3 +1,3 @@
 export type { Fix } from './fix';
-export { askLocationPermission, getLocationPermission, useLocationPermission } from './permission';
+export { askLocationPermission, getLocationPermission } from './permission';
 export { getFix, openLocationSettings, watchFixes } from './receiver';

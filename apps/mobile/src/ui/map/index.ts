@@ -1,5 +1,6 @@
 export {
   FIELD_ZOOM,
+  pixelOffset,
   pixelsBetween,
   spacedOut,
   visibleBounds,
