@@ -78,5 +78,5 @@ export function WhenPicker({ value, now, minutes, onChange }: WhenPickerProps): 
 }
 
 const styles = StyleSheet.create({
-  time: { minWidth: '48%', paddingHorizontal: space.sm },
+  time: { minWidth: '48%', flexGrow: 1, paddingHorizontal: space.sm },
 });
