@@ -81,6 +81,9 @@ for (const reader of READERS) {
       await nextButton(page).click();
       await look(`quote-${machine}`, 'quote.book');
     }
+    await server.setRate({ machineType: 'rotavator', pricePerUnit: 61_500, minCharge: 700 });
+    await tap('quote.book');
+    await look('quote-changed', 'quote.changed.title');
     await page.context().setOffline(true);
     await look('quote-offline', 'quote.blocked.offline');
     await page.context().setOffline(false);
@@ -109,6 +112,8 @@ for (const reader of READERS) {
     await look('tracking-working', 'tracking.sprayed');
     await step('complete', { paymentMethod: 'upi' });
     await look('completion', 'tracking.completion.recorded.upi');
+    await tap('tracking.completion.paid');
+    await look('rating', page.getByRole('radio'));
     await go(`/slip/${id}`);
     await look('slip', 'price.slip.share');
     const unanswered = await server.book(farmer, 'trolley');
@@ -137,6 +142,10 @@ for (const reader of READERS) {
     await look('rejected', 'driver.rejected.fix');
     await tap('driver.rejected.fix');
     await look('onboarding', 'driver.details.send');
+    await server.verifier.api(`POST /verifier/drivers/${driver.id}/approve`);
+    await go('/driver');
+    await tap('driver.home.goOnline');
+    await look('location-denied', 'driver.location.denied.title');
     await finish('onboarding');
   });
 

@@ -1,10 +1,10 @@
+import { SAMPLE_PLACE } from '@farm/fake-api';
 import type { Language, LngLat } from '@farm/shared';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
-import { SAMPLE_PLACE } from './samples';
 import { PHONE } from './screenshots';
 import { startSeedableServer, type Person, type Server } from './server';
 
-export { DEFAULT_REGION, SAMPLE_PLACE, squareField } from './samples';
+export { DEFAULT_REGION, SAMPLE_PLACE, squareField } from '@farm/fake-api';
 export { expect } from '@playwright/test';
 export { PHONE, SMALL_PHONE, shoot } from './screenshots';
 export { LICENCE_PHOTO, type Person, type Server } from './server';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { startServer } from '@farm/api';
+import { DEFAULT_REGION, SAMPLE_PLACE, squareField } from '@farm/fake-api';
 import {
   MACHINE_TYPES,
   measureSite,
@@ -13,7 +14,6 @@ import {
 } from '@farm/shared';
 import { clientOf } from '../../apps/api/test/client';
 import { createStorage } from '../../apps/api/test/storage';
-import { DEFAULT_REGION, SAMPLE_PLACE, squareField } from './samples';
 
 const VERIFIER_PHONE = '9000000001';
 

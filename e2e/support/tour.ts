@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { LANGUAGES, type Language } from '@farm/shared';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { layoutFaults } from './layout-faults';

@@ -15,7 +15,7 @@ import { asFailure } from '@/api/failure';
 import { i18n } from './i18n';
 
 /** Values put into words. Instants are epoch milliseconds, and are told in India's time. */
-export interface Words {
+interface Words {
   machine(type: MachineType): string;
   status(status: BookingStatus): string;
   /** "2.04 acres" */

@@ -1,10 +1,3 @@
 export { flushSavedState, restoreSavedState } from './saved-state';
 export { personLeft, registerSlice, sessionLost, type RootState } from './slices';
-export {
-  startListening,
-  store,
-  useAppDispatch,
-  useAppSelector,
-  type AppDispatch,
-  type AppThunk,
-} from './store';
+export { startListening, store, useAppDispatch, useAppSelector, type AppThunk } from './store';

@@ -9,7 +9,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { api } from '@/api/api';
 import { rootReducer, type RootState } from './slices';
 
-export type AppDispatch = ThunkDispatch<RootState, unknown, UnknownAction>;
+type AppDispatch = ThunkDispatch<RootState, unknown, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, unknown, UnknownAction>;
 
 const listeners = createListenerMiddleware<RootState, AppDispatch>();

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { IconButton } from './button';
 import { Column, Row, pageWidth } from './layout';
-import { Text } from './text';
+import { BAR_GROWTH, Text } from './text';
 
 /** Goes home when there is nothing behind, as after a link or a reload. */
 export function goBack(): void {
@@ -41,12 +41,12 @@ export function AppBar({ title, subtitle, back, action, wide }: AppBarProps): Re
         )}
         <Column grow>
           {title ? (
-            <Text variant={back ? 'cardTitle' : 'title'} heading>
+            <Text variant={back ? 'cardTitle' : 'title'} maxFontSizeMultiplier={BAR_GROWTH} heading>
               {title}
             </Text>
           ) : null}
           {subtitle ? (
-            <Text variant="small" tone="muted">
+            <Text variant="small" tone="muted" maxFontSizeMultiplier={BAR_GROWTH}>
               {subtitle}
             </Text>
           ) : null}

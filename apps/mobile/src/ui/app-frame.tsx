@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './icon';
 import { Row } from './layout';
-import { Text } from './text';
+import { BAR_GROWTH, Text } from './text';
 import { ToastHost } from './toast';
 
 interface AppFrameProps {
@@ -24,7 +24,7 @@ export function AppFrame({ trouble, children }: AppFrameProps): ReactNode {
       {trouble ? (
         <Row role="status" aria-live="polite" style={[styles.strip, clearance]}>
           <Icon icon={WifiOff} size={16} tone="inverse" />
-          <Text variant="label" tone="inverse">
+          <Text maxFontSizeMultiplier={BAR_GROWTH} variant="label" tone="inverse">
             {trouble}
           </Text>
         </Row>

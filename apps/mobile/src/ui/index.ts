@@ -1,4 +1,4 @@
-export { AppBar, MintHeader, goBack } from './app-bar';
+export { MintHeader, goBack } from './app-bar';
 export { AppFrame, CoveredEdge } from './app-frame';
 export { Button, IconButton } from './button';
 export { Card } from './card';
@@ -8,7 +8,7 @@ export { Icon, IconDisc, type IconShape } from './icon';
 export { Column, Divider, Row, pageWidth } from './layout';
 export { ListRow } from './list-row';
 export { Note } from './note';
-export { Footer, Screen } from './screen';
+export { Screen } from './screen';
 export { ConfirmSheet, Sheet } from './sheet';
 export { Skeleton, SkeletonCards } from './skeleton';
 export { EmptyState, FailedState, QueryView } from './states';

@@ -17,7 +17,12 @@ interface RowProps extends ColumnProps {
 }
 
 export function Column({ gap, grow, style, ...rest }: ColumnProps): ReactNode {
-  return <View style={[gap && { gap: space[gap] }, grow && styles.grow, style]} {...rest} />;
+  return (
+    <View
+      style={[styles.contained, gap && { gap: space[gap] }, grow && styles.grow, style]}
+      {...rest}
+    />
+  );
 }
 
 export function Row({ gap = 'sm', wrap, spread, top, style, ...rest }: RowProps): ReactNode {
@@ -36,6 +41,8 @@ export const pageWidth = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  // In a row that wraps, a child is otherwise as wide as its longest line.
+  contained: { maxWidth: '100%' },
   grow: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },

@@ -64,7 +64,7 @@ export function Screen({
 }
 
 /** Holds the main action above the home bar. */
-export function Footer({ children }: { children: ReactNode }): ReactNode {
+function Footer({ children }: { children: ReactNode }): ReactNode {
   const clearance = { paddingBottom: useSafeAreaInsets().bottom };
   return (
     <View style={[styles.footer, clearance]}>

@@ -9,7 +9,7 @@ import { Column, Row, pageWidth } from './layout';
 import { Note } from './note';
 import { ScrollArea } from './scroll-area';
 import { SlideIn } from './slide-in';
-import { Text } from './text';
+import { BAR_GROWTH, Text } from './text';
 
 interface SheetProps {
   visible: boolean;
@@ -35,7 +35,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
         <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
         <SlideIn from={space.huge} style={[pageWidth.narrow, styles.sheet]}>
           <Row style={styles.head}>
-            <Text variant="section" heading grow>
+            <Text variant="section" maxFontSizeMultiplier={BAR_GROWTH} heading grow>
               {title}
             </Text>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconShape } from './icon';
 import { pageWidth } from './layout';
-import { Text } from './text';
+import { BAR_GROWTH, Text } from './text';
 import { Touchable } from './touchable';
 
 export interface Tab {
@@ -38,7 +38,7 @@ export function TabBar({ tabs, current, onChoose }: TabBarProps): ReactNode {
               <View style={[styles.pill, selected && styles.chosen]}>
                 <Icon icon={icon} size={22} tone={tone} />
               </View>
-              <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.3} centred>
+              <Text variant="caption" tone={tone} maxFontSizeMultiplier={BAR_GROWTH} centred>
                 {label}
               </Text>
             </Touchable>

@@ -15,6 +15,9 @@ interface TextProps extends NativeTextProps {
   heading?: boolean;
 }
 
+/** Bars stay on screen, so their text grows only this much and leaves room for the content. */
+export const BAR_GROWTH = 1.3;
+
 /** Headings are large already. Doubled, one long word would fill a screen. */
 export function mostGrowth(fontSize: number): number {
   return Math.max(1.4, 32 / fontSize);
@@ -65,7 +68,7 @@ function Run({ text, weight }: { text: string; weight: Weight }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centred: { textAlign: 'center' },
   grow: { flex: 1 },
 });

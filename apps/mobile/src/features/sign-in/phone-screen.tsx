@@ -2,8 +2,8 @@ import { LANGUAGE_DETAILS, parsePhone } from '@farm/shared';
 import { space } from '@farm/shared/tokens';
 import { router } from 'expo-router';
 import Languages from 'lucide-react-native/icons/languages';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { selectSessionWasLost } from '@/features/session';
 import { useLanguage, useTranslation, useWords } from '@/i18n';
 import { useAppSelector } from '@/store';
@@ -19,6 +19,7 @@ export function PhoneScreen(): ReactNode {
   const { t } = useTranslation();
   const words = useWords();
   const { ownName } = LANGUAGE_DETAILS[useLanguage()];
+  const field = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const [wasTried, setTried] = useState(false);
   const { send, isSending, error } = useCodeSender();
@@ -27,7 +28,8 @@ export function PhoneScreen(): ReactNode {
 
   const submit = async (): Promise<void> => {
     setTried(true);
-    if (phone && !isSending && (await send(phone))) router.push('/code');
+    if (!phone) field.current?.focus();
+    else if (!isSending && (await send(phone))) router.push('/code');
   };
 
   return (
@@ -50,6 +52,7 @@ export function PhoneScreen(): ReactNode {
       </Column>
       {wasSignedOut && <Note>{t('refusals.signed_out')}</Note>}
       <TextField
+        ref={field}
         large
         label={t('account.phone')}
         prefix={COUNTRY_CODE}

@@ -20,40 +20,42 @@ export function RateHistory({ machineType, records, onRevert }: RateHistoryProps
   const tariffWords = useTariffWords();
   if (records.length === 0) return null;
   return (
-    <Column gap="md" role="list" aria-label={t('common.history')}>
+    <Column gap="md">
       <Text variant="section" heading>
         {t('common.history')}
       </Text>
-      {records.map(({ id, tariff, author, isSample, createdAt }, position) => (
-        <Column key={id} gap="xs" role="listitem">
-          <Text variant="strong">
-            {tariff ? tariffWords(tariff, machineType) : t('verifier.withdrawn')}
-          </Text>
-          <Row wrap spread>
-            <Column>
-              <Text variant="small" tone="muted">
-                {author ? nameOf(author) : t('verifier.erased')}
-              </Text>
-              <Text variant="small" tone="muted">
-                {words.dateTime(Date.parse(createdAt))}
-              </Text>
-            </Column>
-            {position === 0 && (
-              <StatusChip label={t(isSample ? 'verifier.sample' : 'verifier.current')} />
-            )}
-            {position > 0 && tariff && (
-              <Button
-                compact
-                kind="plain"
-                icon={Undo}
-                label={t('verifier.revert')}
-                onPress={() => onRevert(tariff)}
-              />
-            )}
-          </Row>
-          <Divider />
-        </Column>
-      ))}
+      <Column gap="md" role="list" aria-label={t('common.history')}>
+        {records.map(({ id, tariff, author, isSample, createdAt }, position) => (
+          <Column key={id} gap="xs" role="listitem">
+            <Text variant="strong">
+              {tariff ? tariffWords(tariff, machineType) : t('verifier.withdrawn')}
+            </Text>
+            <Row wrap spread>
+              <Column>
+                <Text variant="small" tone="muted">
+                  {author ? nameOf(author) : t('verifier.erased')}
+                </Text>
+                <Text variant="small" tone="muted">
+                  {words.dateTime(Date.parse(createdAt))}
+                </Text>
+              </Column>
+              {position === 0 && (
+                <StatusChip label={t(isSample ? 'verifier.sample' : 'verifier.current')} />
+              )}
+              {position > 0 && tariff && (
+                <Button
+                  compact
+                  kind="plain"
+                  icon={Undo}
+                  label={t('verifier.revert')}
+                  onPress={() => onRevert(tariff)}
+                />
+              )}
+            </Row>
+            <Divider />
+          </Column>
+        ))}
+      </Column>
     </Column>
   );
 }
