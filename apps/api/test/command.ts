@@ -37,14 +37,9 @@ export function launch(file: string, args: string[], options = {}) {
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text) => (run.output += text));
   }
-  onTestFailed(() =>
-    console.error(
-      run.output
-        .split('\n')
-        .filter((line) => /error/i.test(line))
-        .join('\n'),
-    ),
-  );
+  onTestFailed(() => {
+    for (const line of run.output.match(/^.*error.*$/gim) ?? []) console.error(line);
+  });
   onTestFinished(async () => void (await run.stop('SIGKILL')));
   return run;
 }

@@ -10,7 +10,7 @@ export const VERIFIER_PHONES = ['9000000001', '9000000002', '9000000003'];
 const START = Date.parse('2030-06-03T04:30:00Z');
 
 /** It stands still until a test moves it. */
-export class TestClock {
+class TestClock {
   constructor(private time = START) {}
   now() {
     return this.time;

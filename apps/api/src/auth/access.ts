@@ -13,7 +13,7 @@ export interface Account {
 }
 
 /** A route that names none is open to everyone who is signed in. */
-export type Access = 'public' | readonly Role[];
+type Access = 'public' | readonly Role[];
 
 declare module 'fastify' {
   interface FastifyRequest {

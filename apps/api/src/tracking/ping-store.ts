@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 
-export interface Fix {
+interface Fix {
   driverId: string;
   lat: number;
   lng: number;

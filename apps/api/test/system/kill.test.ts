@@ -54,8 +54,9 @@ class Pair {
     const { farmer, driver } = this;
     while (!this.run.isOver) {
       const key = randomUUID();
-      await this.insist(() => driver.post('/drivers/me/online', { online: true, ...kmAway(2) }));
       let job = await this.insist(() => book(farmer, {}, key));
+      // As a ping would, this offers a booking whose first offers a kill cut off.
+      await this.insist(() => driver.post('/drivers/me/online', { online: true, ...kmAway(2) }));
       for (const action of ['accept', 'arrive', 'start', 'progress', 'complete']) {
         await this.expectKept(job);
         job = await this.insist(() =>
