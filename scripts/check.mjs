@@ -4,3 +4,5 @@ install();
 run('turbo', 'run', 'typecheck', '--output-logs=errors-only');
 run('oxfmt', '--check');
 run('oxlint');
+run('depcruise', 'apps/api/src', 'apps/mobile/app', 'apps/mobile/src', 'packages');
+run('knip');
