@@ -99,7 +99,7 @@ it('answers odd values in every field of every route with no fault', async () =>
       }
     }
   }
-}, 180_000);
+});
 
 it('answers any geometry with no fault', async () => {
   const farmer = await market.farmer();
