@@ -7,7 +7,7 @@ export interface RootState {
 }
 
 /**
- * How long a saved slice lasts. `device` outlives everyone, `session` ends with the session, and
+ * How long a saved slice lasts. `device` outlives everyone, `session` ends with the session or its role, and
  * `person` waits through a lost session until that person signs out or another signs in.
  */
 export type Lifetime = 'device' | 'session' | 'person';
@@ -19,6 +19,9 @@ export const lifetimes = new Map<string, Lifetime>();
 
 /** The server no longer takes our token. */
 export const sessionLost = createAction('store/sessionLost');
+
+/** What was fetched for the old role would be misread in the new one. */
+export const roleChanged = createAction('store/roleChanged');
 
 /** The person signed out, or another is taking their place. */
 export const personLeft = createAction('store/personLeft');
@@ -44,7 +47,8 @@ function keepOnly(state: object, kept: readonly (Lifetime | undefined)[]): Recor
 
 function survivors(state: Record<string, unknown>, action: UnknownAction): Record<string, unknown> {
   if (stateRestored.match(action)) return action.payload;
-  if (sessionLost.match(action)) return keepOnly(state, ['device', 'person']);
+  if (sessionLost.match(action) || roleChanged.match(action))
+    return keepOnly(state, ['device', 'person']);
   if (personLeft.match(action)) return keepOnly(state, ['device']);
   return state;
 }

@@ -1,6 +1,6 @@
 import { colour, space } from '@farm/shared/tokens';
-import { useState, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar, type AppBarProps } from './app-bar';
 import { Column, pageWidth } from './layout';
@@ -63,14 +63,22 @@ export function Screen({
   );
 }
 
-/** Holds the main action above the home bar. */
+/** Holds the main action above the home bar. If large text overfills it, the action stays in view. */
 function Footer({ children }: { children: ReactNode }): ReactNode {
+  const scroller = useRef<ScrollView>(null);
   const clearance = { paddingBottom: useSafeAreaInsets().bottom };
   return (
     <View style={[styles.footer, clearance]}>
-      <Column gap="sm" style={[pageWidth.narrow, styles.footerContent]}>
-        {children}
-      </Column>
+      <ScrollView
+        ref={scroller}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      >
+        <Column gap="sm" style={[pageWidth.narrow, styles.footerContent]}>
+          {children}
+        </Column>
+      </ScrollView>
     </View>
   );
 }
@@ -80,6 +88,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   stretch: { flexGrow: 1 },
   padded: { padding: space.lg, paddingTop: space.md, gap: space.lg },
-  footer: { backgroundColor: colour.page, borderTopWidth: 1, borderTopColor: colour.hairline },
+  footer: {
+    maxHeight: '60%',
+    backgroundColor: colour.page,
+    borderTopWidth: 1,
+    borderTopColor: colour.hairline,
+  },
   footerContent: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

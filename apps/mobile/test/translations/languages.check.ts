@@ -38,9 +38,7 @@ function checkEach(texts, complain) {
 
 if (asked.length === 0) {
   test('each language has a folder', () => {
-    // The first three are written with the screens. The other eight are translated together.
-    const wanted = folders.length > 3 ? LANGUAGES : ['en', 'hi', 'ta'];
-    assert.deepEqual([...folders].sort(), [...wanted].sort());
+    assert.deepEqual([...folders].sort(), [...LANGUAGES].sort());
   });
 
   test('every refusal has words', () => {

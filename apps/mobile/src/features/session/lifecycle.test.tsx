@@ -77,9 +77,11 @@ test('a role changed on another phone is followed on coming back to the app', as
   const farmer = fake.addUser('farmer');
   await renderApp({ as: farmer, at: '/farmer/settings' });
   await screen.findByText('Test farmer');
+  await act(async () => store.dispatch({ type: 'test/fill' }));
   await fake.as(farmer, 'PATCH /me', '', { role: 'driver' });
   await act(async () => store.dispatch(resumed()));
   await waitFor(() => expect(currentPath()).toBe('/onboarding'));
+  expect(kept()).toEqual(['person', 'device']);
 });
 
 test('a token left in the keychain by an earlier install is dropped', async () => {

@@ -11,6 +11,7 @@ import {
   flushSavedState,
   personLeft,
   restoreSavedState,
+  roleChanged,
   sessionLost,
   startListening,
   store,
@@ -18,7 +19,7 @@ import {
 } from '@/store';
 import { loadScript } from '@/ui';
 import { accountApi } from './account-api';
-import { selectSession, selectUser, signedIn } from './session-slice';
+import { selectSession, selectUser, signedIn, userChanged } from './session-slice';
 
 /** A weak signal must not keep someone signed in on a phone that they are handing over. */
 const REVOKE_WAIT = 3 * SECOND;
@@ -30,6 +31,15 @@ startListening({
     dispatch(api.util.resetApiState());
     await writeToken(null);
     discardAllFiles();
+  },
+});
+
+startListening({
+  predicate: (action, state, before) =>
+    userChanged.match(action) && selectUser(state)?.role !== selectUser(before)?.role,
+  effect: (_, { dispatch }) => {
+    dispatch(roleChanged());
+    dispatch(api.util.resetApiState());
   },
 });
 
