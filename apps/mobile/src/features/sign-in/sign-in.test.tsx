@@ -19,7 +19,7 @@ test("a first launch preselects the phone's language, and a tap changes it at on
   await restartApp();
   expect(await screen.findByRole('radio', { name: 'हिन्दी' })).toBeChecked();
   await fireEventAsync.press(screen.getByRole('radio', { name: 'தமிழ்' }));
-  await tap('தொடரவும்');
+  await tap('தொடர்');
   await screen.findByLabelText('மொபைல் எண்');
 
   await restartApp();
