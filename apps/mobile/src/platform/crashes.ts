@@ -1,3 +1,5 @@
+import { TurboModuleRegistry } from 'react-native';
+
 /** Only an error's kind and where it happened. Its message may quote a name, a number or a place. */
 function withoutMessage(thrown: unknown): Error {
   const { name, message, stack = '' } = thrown instanceof Error ? thrown : new Error();
@@ -17,9 +19,10 @@ export function watchCrashes(): void {
 
 /** Reports an error that the app survived. It does nothing in a build without Firebase. */
 export function reportCrash(error: Error): void {
+  // The library throws on import without its native module, and Metro makes that fatal even in a `try`.
+  if (!TurboModuleRegistry.get('NativeRNFBTurboCrashlytics')) return;
   const ownHandler = ErrorUtils.getGlobalHandler();
   try {
-    // Importing it throws when the native module is absent.
     const firebase: typeof import('@react-native-firebase/crashlytics') = require('@react-native-firebase/crashlytics');
     firebase.recordError(firebase.getCrashlytics(), withoutMessage(error));
   } catch {
