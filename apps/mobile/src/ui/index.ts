@@ -8,6 +8,7 @@ export { Icon, IconDisc, type IconShape } from './icon';
 export { Column, Divider, Row, pageWidth } from './layout';
 export { ListRow } from './list-row';
 export { Note } from './note';
+export { Overlay } from './overlay';
 export { Screen } from './screen';
 export { ConfirmSheet, Sheet } from './sheet';
 export { Skeleton, SkeletonCards } from './skeleton';

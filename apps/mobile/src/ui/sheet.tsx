@@ -1,12 +1,13 @@
 import { colour, radius, space } from '@farm/shared/tokens';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { Button, IconButton } from './button';
 import { Column, Row, pageWidth } from './layout';
 import { Note } from './note';
+import { Overlay } from './overlay';
 import { ScrollArea } from './scroll-area';
 import { SlideIn } from './slide-in';
 import { BAR_GROWTH, Text } from './text';
@@ -24,33 +25,25 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
   const { t } = useTranslation();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
-        <SlideIn from={space.huge} style={[pageWidth.narrow, styles.sheet]}>
-          <Row style={styles.head}>
-            <Text variant="section" maxFontSizeMultiplier={BAR_GROWTH} heading grow>
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-          </Row>
-          <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
-          <SafeAreaView edges={['bottom']}>
-            {footer ? (
-              <Column gap="sm" style={styles.foot}>
-                {footer}
-              </Column>
-            ) : null}
-          </SafeAreaView>
-        </SlideIn>
-      </KeyboardAvoidingView>
-    </Modal>
+    <Overlay transparent label={title} onClose={onClose}>
+      <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
+      <SlideIn from={space.huge} style={[pageWidth.narrow, styles.sheet]}>
+        <Row style={styles.head}>
+          <Text variant="section" maxFontSizeMultiplier={BAR_GROWTH} heading grow>
+            {title}
+          </Text>
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </Row>
+        <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
+        <SafeAreaView edges={['bottom']}>
+          {footer ? (
+            <Column gap="sm" style={styles.foot}>
+              {footer}
+            </Column>
+          ) : null}
+        </SafeAreaView>
+      </SlideIn>
+    </Overlay>
   );
 }
 
@@ -102,7 +95,6 @@ export function ConfirmSheet({
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colour.scrim },
   outside: { flexGrow: 1, minHeight: space.huge },
   sheet: {
     flexShrink: 1,

@@ -1,11 +1,11 @@
 import { colour, radius } from '@farm/shared/tokens';
 import Camera from 'lucide-react-native/icons/camera';
 import { useRef, useState, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { Viewfinder, type Shutter } from '@/platform/camera';
 import type { LocalFile } from '@/platform/files';
-import { Button, Screen, Text } from '@/ui';
+import { Button, Overlay, Screen, Text } from '@/ui';
 
 interface CameraScreenProps {
   onPhoto: (photo: LocalFile) => void;
@@ -25,12 +25,7 @@ export function CameraScreen({ onPhoto, onFail, onClose }: CameraScreenProps): R
   };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Overlay label={label} onClose={onClose}>
       <Screen
         title={t('driver.details.licence')}
         back={onClose}
@@ -48,7 +43,7 @@ export function CameraScreen({ onPhoto, onFail, onClose }: CameraScreenProps): R
           {t('driver.licence.hint')}
         </Text>
       </Screen>
-    </Modal>
+    </Overlay>
   );
 }
 

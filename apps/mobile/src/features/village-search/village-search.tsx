@@ -1,14 +1,13 @@
 import type { Place, SearchScope } from '@farm/places';
 import type { LngLat } from '@farm/shared';
-import { colour, space } from '@farm/shared/tokens';
+import { space } from '@farm/shared/tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { useAppDispatch, useAppSelector } from '@/store';
-import { Chip, Column, Row, Screen, TextField } from '@/ui';
+import { Chip, Column, Overlay, Row, Screen, TextField } from '@/ui';
 import { StatePicker } from './state-picker';
 import { selectChosenState, stateChosen } from './state-slice';
 import { useStateName } from './use-state-name';
@@ -50,59 +49,44 @@ function OpenSearch({ near, onPick, onClose }: Omit<VillageSearchProps, 'visible
   const back = scope && isChangingState ? () => setChangingState(false) : onClose;
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('villages.title')}
-      onRequestClose={back}
-    >
-      <SafeAreaProvider>
-        <KeyboardAvoidingView behavior="padding" style={styles.page}>
-          {!scope || isChangingState ? (
-            <StatePicker
-              onPick={(state) => searchIn({ state })}
-              onPickNearby={near ? () => searchIn({ near }) : undefined}
-              onBack={back}
+    <Overlay label={t('villages.title')} onClose={back}>
+      {!scope || isChangingState ? (
+        <StatePicker
+          onPick={(state) => searchIn({ state })}
+          onPickNearby={near ? () => searchIn({ near }) : undefined}
+          onBack={back}
+        />
+      ) : (
+        <Screen title={t('villages.title')} back={back} scroll={false} padded={false}>
+          <Column style={styles.field}>
+            <TextField
+              autoFocus
+              autoCorrect={false}
+              autoComplete="off"
+              enterKeyHint="search"
+              icon={Search}
+              label={t('villages.name')}
+              value={text}
+              onChangeText={setText}
             />
-          ) : (
-            <Screen title={t('villages.title')} back={back} scroll={false} padded={false}>
-              <Column style={styles.field}>
-                <TextField
-                  autoFocus
-                  autoCorrect={false}
-                  autoComplete="off"
-                  enterKeyHint="search"
-                  icon={Search}
-                  label={t('villages.name')}
-                  value={text}
-                  onChangeText={setText}
-                />
-              </Column>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
-                <Row>
-                  <Chip
-                    icon={ChevronDown}
-                    label={'state' in scope ? stateName(scope.state) : t('villages.nearby')}
-                    onPress={changeState}
-                  />
-                </Row>
-                <VillageResults
-                  name={name}
-                  scope={scope}
-                  onPick={onPick}
-                  onChangeState={changeState}
-                />
-              </ScrollView>
-            </Screen>
-          )}
-        </KeyboardAvoidingView>
-      </SafeAreaProvider>
-    </Modal>
+          </Column>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+            <Row>
+              <Chip
+                icon={ChevronDown}
+                label={'state' in scope ? stateName(scope.state) : t('villages.nearby')}
+                onPress={changeState}
+              />
+            </Row>
+            <VillageResults name={name} scope={scope} onPick={onPick} onChangeState={changeState} />
+          </ScrollView>
+        </Screen>
+      )}
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colour.page },
   field: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   list: { flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
 });
