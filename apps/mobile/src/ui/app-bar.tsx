@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
+import { useHardwareBack } from '@/platform/hardware-back';
 import { IconButton } from './button';
 import { Column, Row, pageWidth } from './layout';
 import { BAR_GROWTH, Text } from './text';
@@ -18,7 +19,7 @@ export function goBack(): void {
 export interface AppBarProps {
   title?: string;
   subtitle?: string;
-  /** Shows the back arrow. A function replaces what it does. */
+  /** Shows the back arrow. A function replaces what it, and Android's Back, does. */
   back?: boolean | (() => void);
   action?: ReactNode;
   /** Uses more of a desk's width. */
@@ -28,6 +29,7 @@ export interface AppBarProps {
 export function AppBar({ title, subtitle, back, action, wide }: AppBarProps): ReactNode {
   const { t } = useTranslation();
   const clearance = { paddingTop: useSafeAreaInsets().top };
+  useHardwareBack(typeof back === 'function' ? back : null);
   if (!title && !back && !action) return <View style={clearance} />;
   return (
     <View style={[wide ? pageWidth.wide : pageWidth.narrow, clearance]}>
