@@ -2,9 +2,16 @@ import { firstKnownLanguage, type Language } from '@farm/shared';
 import { getAvailableVoicesAsync, speak, stop, type Voice } from 'expo-speech';
 import { useEffect, useState } from 'react';
 
+/** Android also lists voices that are spoken by a server, and are silent without signal. */
+function isOnPhone({ identifier }: Voice): boolean {
+  return !identifier.endsWith('-network');
+}
+
 /** An Indian voice comes first, since it knows rupees, lakhs and village names. */
 function voiceFor(language: Language, voices: readonly Voice[]): Voice | undefined {
-  const fitting = voices.filter((voice) => firstKnownLanguage([voice.language]) === language);
+  const fitting = voices.filter(
+    (voice) => isOnPhone(voice) && firstKnownLanguage([voice.language]) === language,
+  );
   return fitting.find((voice) => voice.language.endsWith('IN')) ?? fitting[0];
 }
 

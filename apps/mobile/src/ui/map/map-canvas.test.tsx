@@ -31,10 +31,12 @@ const travels = () =>
 
 beforeEach(() => jest.clearAllMocks());
 
-it('starts Mapbox with the token, no telemetry and a style that needs no network', async () => {
-  await show();
-  expect(RNMBXModule.setAccessToken).toHaveBeenCalledWith('pk.test');
-  expect(RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+it('starts Mapbox once, with the token, no telemetry and a style that needs no network', async () => {
+  await show({ token: 'pk.first' });
+  await screen.unmountAsync();
+  await show({ token: 'pk.first' });
+  expect(RNMBXModule.setAccessToken.mock.calls).toEqual([['pk.first']]);
+  expect(RNMBXModule.setTelemetryEnabled.mock.calls).toEqual([[false]]);
   const { styleURL, logoEnabled, attributionEnabled } = screen.getByTestId('map').props;
   expect(JSON.parse(styleURL)).toMatchObject({ version: 8, sources: {} });
   expect([logoEnabled, attributionEnabled]).toEqual([true, true]);

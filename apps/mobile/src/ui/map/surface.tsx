@@ -20,11 +20,16 @@ function mapbox(): typeof Mapbox {
   return require('@rnmapbox/maps') as typeof Mapbox;
 }
 
+let startedWith: string | null = null;
+
 /** Mapbox crashes if a map is mounted before it has a token. */
 async function startMapbox(token: string | null): Promise<void> {
   if (!token) throw new Error('This build has no MAPBOX_TOKEN.');
+  // Only once: on Android, turning telemetry off builds a whole hidden map that is never destroyed.
+  if (token === startedWith) return;
   await mapbox().setAccessToken(token);
   mapbox().setTelemetryEnabled(false);
+  startedWith = token;
 }
 
 const GROUND_JSON = JSON.stringify(GROUND_STYLE);
