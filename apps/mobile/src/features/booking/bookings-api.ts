@@ -14,6 +14,8 @@ export const bookingsApi = api.injectEndpoints({
     }),
     getHistory: build.infiniteQuery<Booking[], void, string | null>({
       query: ({ pageParam }) => ({ url: '/bookings', params: { before: pageParam ?? undefined } }),
+      // The same call lists other bookings after a change of role.
+      keepUnusedDataFor: 0,
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: (page) => page[LIMITS.pageSize - 1]?.id,

@@ -1,14 +1,22 @@
 import { isLive } from '@farm/shared';
 import type { Booking } from '@farm/shared/contracts';
 import { createSelector } from '@reduxjs/toolkit';
+import { selectUser } from '@/features/session';
 import { useAppSelector } from '@/store';
 import { selectBookings } from './bookings-store';
 
-const selectNewestFirst = createSelector([selectBookings], (bookings) =>
+/** Someone who has changed role still has the other role's bookings on the phone. */
+const selectInRole = createSelector([selectBookings, selectUser], (bookings, user) =>
+  bookings.filter(
+    ({ driverId, farmerId }) => (user?.role === 'driver' ? driverId : farmerId) === user?.id,
+  ),
+);
+
+const selectNewestFirst = createSelector([selectInRole], (bookings) =>
   [...bookings].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
 );
 
-const selectLive = createSelector([selectBookings], (bookings) =>
+const selectLive = createSelector([selectInRole], (bookings) =>
   bookings
     .filter(({ status }) => isLive(status))
     .sort(
