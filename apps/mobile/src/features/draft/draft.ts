@@ -51,6 +51,8 @@ export const EMPTY_DRAFT: Draft = {
 /** Marks that move further than this are somewhere else, where the old answers do not hold. */
 const SAME_PLACE_METRES = 1000;
 
+const MARKS = ['corners', 'pickup', 'drop'] as const;
+
 type Marks = Pick<Draft, 'machineType' | 'corners' | 'pickup' | 'drop' | 'hours'>;
 
 /** The marks that this machine is booked by, and no others. */
@@ -71,6 +73,14 @@ export function whereIs({ machineType, corners, pickup }: Marks): LngLat | null 
   return corners.length > 0 ? centreOf(corners) : null;
 }
 
+export function isMarked({ corners, pickup }: Marks): boolean {
+  return corners.length > 0 || pickup !== null;
+}
+
+export function haveSameMarks(one: Marks, other: Marks): boolean {
+  return MARKS.every((mark) => String(one[mark]) === String(other[mark]));
+}
+
 /** The village and district that the farmer gave, if they were given for this place. */
 export function answersOf(draft: Draft): Pick<Draft, 'village' | 'region'> {
   const { village, region, answeredAt } = draft;
@@ -79,7 +89,7 @@ export function answersOf(draft: Draft): Pick<Draft, 'village' | 'region'> {
   return stillHold ? { village, region } : { village: null, region: null };
 }
 
-const DECIDES_THE_WORK = ['machineType', 'corners', 'pickup', 'drop', 'hours', 'region'] as const;
+const DECIDES_THE_WORK = ['machineType', ...MARKS, 'hours', 'region'] as const;
 
 export type DraftEdit = Partial<Omit<Draft, 'answeredAt' | 'replaces' | 'earlierTotal'>>;
 

@@ -1,10 +1,10 @@
 export { requestFor } from './book';
 export { DistrictChoices } from './district-choices';
-export { answersOf, edited, EMPTY_DRAFT, whereIs, type Draft } from './draft';
-export { draftEdited, draftReplaced, useDraft } from './draft-slice';
+export { answersOf, edited, EMPTY_DRAFT, isMarked, whereIs, type Draft } from './draft';
+export { draftDiscarded, draftEdited, useDraft } from './draft-slice';
 export { homePlaceChosen, homePlaceSensed, selectHomePlace, useHomePlace } from './home-place';
 export { PlaceSheet } from './place-sheet';
 export { pricingIn } from './pricing';
 export { useBook } from './use-book';
 export { useQuoteOf, type DraftPlace, type DraftQuote } from './use-draft-quote';
-export { useRebooking } from './use-rebooking';
+export { openCopy, useRebooking } from './use-rebooking';

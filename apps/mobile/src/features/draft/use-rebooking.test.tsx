@@ -2,9 +2,9 @@ import { SAMPLE_PLACE, squareField } from '@farm/fake-api';
 import { bookableDays } from '@farm/shared';
 import { screen, waitFor } from '@testing-library/react-native';
 import { store } from '@/store';
-import { currentPath, fake, renderApp } from '../../../test/app';
+import { currentPath, fake, renderApp, restartApp, signInAs } from '../../../test/app';
 import { cornersOf, ROTAVATOR_RATE, tap } from '../../../test/drafts';
-import { selectDraft } from './draft-slice';
+import { draftEdited, selectDraft } from './draft-slice';
 
 const FIND_ANOTHER = 'Find another driver for ₹2,600';
 
@@ -53,4 +53,20 @@ test('more work opens the map on the same field, as a new booking for now', asyn
     scheduledFor: null,
     replaces: null,
   });
+});
+
+test('a rebooking gives back the field that the farmer was marking', async () => {
+  const { farmer, driver, booking } = await acceptedBooking();
+  await fake.as(driver, 'POST /bookings/:id/cancel', booking.id, { reason: 'breakdown' });
+  await signInAs(farmer);
+  store.dispatch(
+    draftEdited({ machineType: 'plough', corners: cornersOf(5), note: 'By the well' }),
+  );
+  await renderApp({ at: `/booking/${booking.id}` });
+  await tap(FIND_ANOTHER);
+  await screen.findByLabelText(/^Time left/);
+
+  await restartApp('/farmer');
+  await screen.findByText('Plough · 5.0 acres');
+  expect(selectDraft(store.getState()).note).toBe('By the well');
 });

@@ -5,14 +5,14 @@ import { selectConnection, serverNow } from '@/api';
 import { useAppDispatch, useAppSelector, type AppThunk } from '@/store';
 import { book, requestFor, selectBookCall, sendingEnded } from './book';
 import { draftFrom, type Draft } from './draft';
-import { draftReplaced, selectAttempt } from './draft-slice';
+import { draftCopied, selectAttempt } from './draft-slice';
 import { showBooking } from './use-book';
 
 /** An unanswered Book keeps the draft, and Quote is where it is settled. */
-function open(draft: Draft, screen: '/mark' | '/quote'): AppThunk {
+export function openCopy(draft: Draft, screen: '/mark' | '/quote'): AppThunk {
   return (dispatch, getState) => {
     const isHeld = selectAttempt(getState()) !== null;
-    dispatch(draftReplaced(draft));
+    dispatch(draftCopied(draft));
     if (!isHeld) dispatch(sendingEnded(null));
     router.push(isHeld ? '/quote' : screen);
   };
@@ -31,10 +31,10 @@ function tryAgain(booking: Booking): AppThunk<Promise<void>> {
       selectConnection(getState()) === 'online' &&
       (scheduledFor === null || isBookableSlot(scheduledFor, serverNow()));
     if (!canSend || !village || !region) {
-      dispatch(open(draft, '/quote'));
+      dispatch(openCopy(draft, '/quote'));
       return;
     }
-    dispatch(draftReplaced(draft));
+    dispatch(draftCopied(draft));
     const made = await dispatch(book(requestFor(draft, { village, region }, total)));
     if (made) showBooking(made);
     else router.push('/quote');
@@ -54,8 +54,8 @@ interface Rebooking {
 export function useRebooking(): Rebooking {
   const dispatch = useAppDispatch();
   return {
-    bookAgain: (booking) => dispatch(open(draftFrom(booking), '/quote')),
-    moreWork: (booking) => dispatch(open(draftFrom(booking), '/mark')),
+    bookAgain: (booking) => dispatch(openCopy(draftFrom(booking), '/quote')),
+    moreWork: (booking) => dispatch(openCopy(draftFrom(booking), '/mark')),
     retry: (booking) => void dispatch(tryAgain(booking)),
     isRetrying: useAppSelector((state) => selectBookCall(state).isSending),
   };

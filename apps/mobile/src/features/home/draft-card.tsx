@@ -4,8 +4,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useKnownBookings, useUnsettledBooking } from '@/features/booking/use-bookings';
 import {
-  draftReplaced,
-  EMPTY_DRAFT,
+  draftDiscarded,
+  isMarked,
   useBook,
   useDraft,
   useQuoteOf,
@@ -45,7 +45,7 @@ export function DraftCard(): ReactNode {
     const action = { label: t('common.continue'), onPress: () => router.navigate('/quote') };
     return <Note tone="danger" title={t('quote.unanswered.title')} action={action} />;
   }
-  if (draft.corners.length === 0 && !draft.pickup) return <RepeatCard />;
+  if (!isMarked(draft)) return <RepeatCard />;
 
   return (
     <ShortcutCard
@@ -62,7 +62,7 @@ export function DraftCard(): ReactNode {
         confirmLabel={t('home.discard')}
         onConfirm={() => {
           setAsking(false);
-          dispatch(draftReplaced(EMPTY_DRAFT));
+          dispatch(draftDiscarded());
         }}
         onClose={() => setAsking(false)}
       />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { resumed } from '@/api';
 import { BookingStrip } from '@/features/booking/booking-strip';
 import { useLiveBookings, useUnsettledBooking } from '@/features/booking/use-bookings';
+import { edited, EMPTY_DRAFT, openCopy } from '@/features/draft';
 import { onField, SavedFields } from '@/features/saved-fields';
 import { useTranslation } from '@/i18n';
 import { useAppDispatch } from '@/store';
@@ -12,7 +13,6 @@ import { DraftCard } from './draft-card';
 import { HomeHeader } from './home-header';
 import { MachineGrid } from './machine-grid';
 import { RatesNote } from './rates-note';
-import { useOpenDraft } from './use-open-draft';
 import { WorkChooser } from './work-chooser';
 
 function OpenBookings(): ReactNode {
@@ -26,7 +26,6 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isInFront = useIsFocused();
-  const openDraft = useOpenDraft();
   return (
     <Screen header={<HomeHeader />} onRefresh={() => dispatch(resumed())}>
       <OpenBookings />
@@ -34,9 +33,11 @@ export function HomeScreen(): ReactNode {
       {isInFront && <DraftCard />}
       <SavedFields
         onBook={(field, machineType) =>
-          openDraft(
-            onField(field, machineType),
-            unitOf(machineType) === 'acre' ? '/quote' : '/mark',
+          dispatch(
+            openCopy(
+              edited(EMPTY_DRAFT, onField(field, machineType)),
+              unitOf(machineType) === 'acre' ? '/quote' : '/mark',
+            ),
           )
         }
       />
