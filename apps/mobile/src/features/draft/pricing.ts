@@ -33,3 +33,14 @@ export function rentsDiffer(regions: readonly string[], known: KnownRates, work:
   const rents = regions.map((region) => pricingIn(region, known, work));
   return new Set(rents.map(({ price, status }) => price?.total ?? status)).size > 1;
 }
+
+/** The total, only if it is the same in every district that the work may be in. */
+export function firmTotal(
+  regions: readonly string[],
+  known: KnownRates,
+  work: Work,
+): number | undefined {
+  const [region] = regions;
+  if (!region || rentsDiffer(regions, known, work)) return undefined;
+  return pricingIn(region, known, work).price?.total;
+}

@@ -1,9 +1,16 @@
-import { measureSite, type Measure, type Problem, type Site } from '@farm/shared';
+import {
+  measureSite,
+  unitOf,
+  type MachineType,
+  type Measure,
+  type Problem,
+  type Site,
+} from '@farm/shared';
 import { useMemo } from 'react';
-import { useRates, type KnownRates } from '@/features/rates';
+import { useRates } from '@/features/rates';
 import { useLocated } from '@/places';
 import { answersOf, siteOf, whereIs, type Draft } from './draft';
-import { pricingIn, rentsDiffer, type Pricing } from './pricing';
+import { firmTotal, pricingIn, rentsDiffer, type Pricing } from './pricing';
 
 export interface DraftPlace {
   village: string;
@@ -21,7 +28,8 @@ export interface DraftQuote {
   problem: Problem | null;
   place: DraftPlace | null;
   pricing: Pricing;
-  known: KnownRates;
+  /** Another machine's total for these marks. There is none while it depends on the district. */
+  totalFor: (machineType: MachineType) => number | undefined;
   /** Why the rates could not be refreshed. */
   error: unknown;
   retry: () => void;
@@ -65,7 +73,10 @@ export function useQuoteOf(draft: Draft, { fresh = false } = {}): DraftQuote {
     problem: problem ?? null,
     place: place ?? null,
     pricing: pricing(),
-    known,
+    totalFor: (other) =>
+      measure?.unit === unitOf(other)
+        ? firmTotal(candidates, known, { machineType: other, measure })
+        : undefined,
     error,
     retry: () => (failed ? locateAgain() : void refetch()),
   };

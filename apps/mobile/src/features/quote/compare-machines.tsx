@@ -3,7 +3,7 @@ import { colour, radius, space } from '@farm/shared/tokens';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { pricingIn, type DraftQuote } from '@/features/draft';
+import type { DraftQuote } from '@/features/draft';
 import { useTranslation, useWords } from '@/i18n';
 import { Column, Icon, Text, Touchable } from '@/ui';
 import { MachineDrawing, tintOf } from '@/ui/machines/machine-drawing';
@@ -18,13 +18,12 @@ interface CompareMachinesProps {
 export function CompareMachines({ current, quote, onSwitch }: CompareMachinesProps): ReactNode {
   const { t } = useTranslation();
   const words = useWords();
-  const { measure, place, known } = quote;
-  if (!measure || !place || place.mustAskRegion) return null;
+  if (quote.place?.mustAskRegion) return null;
 
   const rents = FIELD_MACHINES.flatMap((machineType) => {
-    const { price } = pricingIn(place.region, known, { machineType, measure });
+    const total = quote.totalFor(machineType);
     const ground = { backgroundColor: tintOf(machineType).ground };
-    return price ? [{ machineType, total: price.total, ground }] : [];
+    return total ? [{ machineType, total, ground }] : [];
   });
   if (rents.every(({ machineType }) => machineType === current)) return null;
 

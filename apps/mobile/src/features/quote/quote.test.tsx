@@ -130,6 +130,21 @@ describe('near a border', () => {
     expect(await bookFor('₹2,000')).toBeEnabled();
   });
 
+  test("another machine's total is shown only if the district cannot change it", async () => {
+    rates(1300);
+    for (const [region, machineType, pricePerUnit] of [
+      [PUNE, 'seeder', 1000],
+      [NAGAR, 'seeder', 1000],
+      [PUNE, 'plough', 1800],
+      [NAGAR, 'plough', 2100],
+    ]) {
+      fake.setRate({ region, machineType, pricePerUnit, minCharge: 0 });
+    }
+    await openWithDraft({ corners: cornersOf(2, ON_THE_BORDER) });
+    await screen.findByText('₹2,000');
+    expect(screen.queryByText(/₹3,600|₹4,200/)).toBeNull();
+  });
+
   test('equal rents ask nothing', async () => {
     rates(1300);
     await openWithDraft({ corners: cornersOf(2, ON_THE_BORDER) });

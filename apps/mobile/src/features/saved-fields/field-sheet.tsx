@@ -1,6 +1,6 @@
-import { formatRupees, MACHINE_TYPES, unitOf, type MachineType } from '@farm/shared';
+import { formatRupees, MACHINE_TYPES, type MachineType } from '@farm/shared';
 import { useState, type ReactNode } from 'react';
-import { edited, EMPTY_DRAFT, pricingIn, useQuoteOf } from '@/features/draft';
+import { edited, EMPTY_DRAFT, useQuoteOf } from '@/features/draft';
 import { useTranslation, useWords } from '@/i18n';
 import { useAppDispatch } from '@/store';
 import { Button, Column, ConfirmSheet, ListRow, Row, Sheet } from '@/ui';
@@ -20,7 +20,7 @@ export function FieldSheet({ field, onBook, onClose }: FieldSheetProps): ReactNo
   const words = useWords();
   const dispatch = useAppDispatch();
   const [task, setTask] = useState<'book' | 'rename' | 'delete'>('book');
-  const { measure, place, known } = useQuoteOf(edited(EMPTY_DRAFT, onField(field, 'tractor')));
+  const { totalFor } = useQuoteOf(edited(EMPTY_DRAFT, onField(field, 'tractor')));
   const { id, name } = field;
 
   if (task === 'rename') {
@@ -47,10 +47,8 @@ export function FieldSheet({ field, onBook, onClose }: FieldSheetProps): ReactNo
   }
 
   const rentOf = (machineType: MachineType): string | undefined => {
-    if (!measure || !place || place.mustAskRegion || unitOf(machineType) !== 'acre')
-      return undefined;
-    const { price } = pricingIn(place.region, known, { machineType, measure });
-    return price && formatRupees(price.total);
+    const total = totalFor(machineType);
+    return total ? formatRupees(total) : undefined;
   };
   const footer = (
     <Row>
