@@ -16,7 +16,7 @@ const selectNewestFirst = createSelector([selectInRole], (bookings) =>
   [...bookings].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
 );
 
-const selectLive = createSelector([selectInRole], (bookings) =>
+export const selectLiveBookings = createSelector([selectInRole], (bookings) =>
   bookings
     .filter(({ status }) => isLive(status))
     .sort(
@@ -26,7 +26,7 @@ const selectLive = createSelector([selectInRole], (bookings) =>
 
 /** The soonest first. */
 export function useLiveBookings(): Booking[] {
-  return useAppSelector(selectLive);
+  return useAppSelector(selectLiveBookings);
 }
 
 /** Live and recent bookings, the newest first. */

@@ -4,6 +4,7 @@ export { answersOf, edited, EMPTY_DRAFT, isMarked, whereIs, type Draft } from '.
 export { draftDiscarded, draftEdited, useDraft } from './draft-slice';
 export { homePlaceChosen, homePlaceSensed, selectHomePlace, useHomePlace } from './home-place';
 export { PlaceSheet } from './place-sheet';
+export { findSameWork } from './same-work';
 export { useBook } from './use-book';
 export { useQuoteOf, type DraftPlace, type DraftQuote } from './use-draft-quote';
 export { openCopy, useRebooking } from './use-rebooking';

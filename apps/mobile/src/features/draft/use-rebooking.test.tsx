@@ -70,3 +70,16 @@ test('a rebooking gives back the field that the farmer was marking', async () =>
   await screen.findByText('Plough · 5.0 acres');
   expect(selectDraft(store.getState()).note).toBe('By the well');
 });
+
+test('a second rebooking of one cancel is warned of, and is not sent', async () => {
+  const { farmer, driver, booking } = await acceptedBooking();
+  await fake.as(driver, 'POST /bookings/:id/cancel', booking.id, { reason: 'breakdown' });
+  await renderApp({ as: farmer, at: `/booking/${booking.id}` });
+  await tap(FIND_ANOTHER);
+  await screen.findByLabelText(/^Time left/);
+
+  await restartApp(`/booking/${booking.id}`);
+  await tap(FIND_ANOTHER);
+  await screen.findByText(/already have this machine booked/);
+  expect(fake.calls.filter((call) => call === 'POST /bookings')).toHaveLength(1);
+});

@@ -2,10 +2,12 @@ import { isBookableSlot } from '@farm/shared';
 import type { Booking } from '@farm/shared/contracts';
 import { router } from 'expo-router';
 import { selectConnection, serverNow } from '@/api';
+import { selectLiveBookings } from '@/features/booking/use-bookings';
 import { useAppDispatch, useAppSelector, type AppThunk } from '@/store';
 import { book, requestFor, selectBookCall, sendingEnded } from './book';
 import { draftFrom, type Draft } from './draft';
 import { draftCopied, selectAttempt } from './draft-slice';
+import { findSameWork } from './same-work';
 import { showBooking } from './use-book';
 
 /** An unanswered Book keeps the draft, and Quote is where it is settled. */
@@ -29,6 +31,7 @@ function tryAgain(booking: Booking): AppThunk<Promise<void>> {
     const canSend =
       !selectAttempt(getState()) &&
       selectConnection(getState()) === 'online' &&
+      !findSameWork(draft, selectLiveBookings(getState()), serverNow()) &&
       (scheduledFor === null || isBookableSlot(scheduledFor, serverNow()));
     if (!canSend || !village || !region) {
       dispatch(openCopy(draft, '/quote'));

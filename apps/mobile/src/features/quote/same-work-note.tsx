@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { openBooking } from '@/features/booking/open-booking';
 import { useLiveBookings } from '@/features/booking/use-bookings';
-import type { Draft } from '@/features/draft';
+import { findSameWork, type Draft } from '@/features/draft';
 import { useTranslation } from '@/i18n';
 import { Note } from '@/ui';
-import { findSameWork } from './same-work';
 
 /** It warns and does not block, since a second pass on one day is real work. */
 export function SameWorkNote({ draft, now }: { draft: Draft; now: number }): ReactNode {

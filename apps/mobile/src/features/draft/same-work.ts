@@ -1,6 +1,6 @@
 import { anchorOf, indianDaysFrom, metresBetween, type LngLat } from '@farm/shared';
 import type { Booking } from '@farm/shared/contracts';
-import { whereIs, type Draft } from '@/features/draft';
+import { whereIs, type Draft } from './draft';
 
 /** Nobody draws a field the same way twice, but its middle lands this close. */
 const SAME_SPOT_METRES = 20;
