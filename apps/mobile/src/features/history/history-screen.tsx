@@ -1,3 +1,4 @@
+import { isLive } from '@farm/shared';
 import type { Booking } from '@farm/shared/contracts';
 import { space } from '@farm/shared/tokens';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
@@ -7,6 +8,8 @@ import { BookingSummary } from '@/features/booking/booking-summary';
 import { bookingsApi } from '@/features/booking/bookings-api';
 import { openBooking } from '@/features/booking/open-booking';
 import { useKnownBookings } from '@/features/booking/use-bookings';
+import { useRebooking } from '@/features/draft';
+import { useUser } from '@/features/session';
 import { useTranslation } from '@/i18n';
 import {
   BookingStatusChip,
@@ -17,17 +20,39 @@ import {
   Row,
   Screen,
   SkeletonCards,
+  Touchable,
 } from '@/ui';
 import { FixedPrice } from '@/ui/fixed-price';
 
+function BookAgain({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation();
+  const { bookAgain } = useRebooking();
+  if (useUser()?.role !== 'farmer' || isLive(booking.status)) return null;
+  return (
+    <Button
+      compact
+      kind="outlined"
+      label={t('booking.bookAgain')}
+      onPress={() => bookAgain(booking)}
+    />
+  );
+}
+
 const HistoryCard = memo(function HistoryCard({ booking }: { booking: Booking }): ReactNode {
   return (
-    <Card testID="history-card" onPress={() => openBooking(booking.id)}>
-      <BookingSummary booking={booking} />
-      <Row wrap spread>
-        <BookingStatusChip status={booking.status} />
-        <FixedPrice price={booking} variant="compact" />
-      </Row>
+    <Card>
+      <Touchable
+        testID="history-card"
+        style={styles.summary}
+        onPress={() => openBooking(booking.id)}
+      >
+        <BookingSummary booking={booking} />
+        <Row wrap spread>
+          <BookingStatusChip status={booking.status} />
+          <FixedPrice price={booking} variant="compact" />
+        </Row>
+      </Touchable>
+      <BookAgain booking={booking} />
     </Card>
   );
 });
@@ -85,5 +110,6 @@ export function HistoryScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: space.md, padding: space.lg, paddingTop: space.md },
+  summary: { gap: space.md },
   foot: { flexGrow: 1 },
 });

@@ -1,8 +1,9 @@
+import { squareField } from '@farm/fake-api';
 import { act, screen } from '@testing-library/react-native';
 import { resumed } from '@/api';
 import { store } from '@/store';
 import { fake, renderApp } from '../../../test/app';
-import { jobFor, onlineDriver, tap } from '../../../test/driving';
+import { farmerBooks, jobFor, NEARBY, onlineDriver, tap } from '../../../test/driving';
 
 test('a driver who becomes a farmer is not shown their jobs as their own bookings', async () => {
   const driver = onlineDriver();
@@ -19,4 +20,23 @@ test('a driver who becomes a farmer is not shown their jobs as their own booking
   expect(screen.queryByText('Book again')).toBeNull();
   await tap('History', 'tab');
   await screen.findByText('No bookings yet');
+});
+
+test('an older job is booked again in three taps from Home', async () => {
+  const { id, farmer } = await farmerBooks();
+  await fake.as(farmer, 'POST /bookings/:id/cancel', id, {});
+  await fake.as(farmer, 'POST /bookings', '', {
+    machineType: 'rotavator',
+    fieldPolygon: squareField(1, NEARBY),
+    village: 'Wadi',
+    expectedTotal: 1300,
+  });
+  await renderApp({ as: farmer, at: '/farmer' });
+
+  await tap('History', 'tab');
+  await tap('Book again');
+  await tap('Book for ₹2,600');
+  await screen.findByLabelText(/^Time left/);
+  const [newest] = await fake.as(farmer, 'GET /bookings');
+  expect(newest).toMatchObject({ status: 'searching', village: 'Pimpalgaon', total: 2600 });
 });
