@@ -11,12 +11,16 @@ import { Column, Row, StatusChip, Text } from '@/ui';
 
 /** The newer of the last ping heard and the position that came with the booking. */
 function useDriverLocation({ id, driverLocation: fetched }: Booking): DriverLocation | null {
-  const [heard, setHeard] = useState<DriverLocation | null>(null);
+  const [heard, setHeard] = useState<{ ping: DriverLocation; after: DriverLocation | null }>();
   useBookingRoom(id);
   useServerEvent('driver:location', ({ bookingId, ...place }) => {
-    if (bookingId === id) setHeard({ ...place, isLive: true });
+    if (bookingId === id) setHeard({ ping: { ...place, isLive: true }, after: fetched });
   });
-  return heard && (!fetched || Date.parse(heard.at) > Date.parse(fetched.at)) ? heard : fetched;
+  if (!heard) return fetched;
+  if (fetched?.isLive)
+    return Date.parse(heard.ping.at) > Date.parse(fetched.at) ? heard.ping : fetched;
+  // A fixed marker that came after the ping means that tracking has stopped.
+  return heard.after === fetched ? heard.ping : fetched;
 }
 
 /** Only this redraws each second. */

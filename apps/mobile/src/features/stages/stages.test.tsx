@@ -69,6 +69,17 @@ test.each([
   },
 );
 
+test('the last ping is no longer shown as live once tracking stops', async () => {
+  const { farmer, driver, step, at } = await booked('accept', 'arrive');
+  await renderApp({ as: farmer, at });
+  await screen.findByText('Live');
+  fake.advance(DURATIONS.pingEvery);
+  const [lng, lat] = SAMPLE_PLACE;
+  await act(() => fake.as(driver, 'POST /drivers/me/ping', '', { lng, lat }));
+  await act(() => step('report', { kind: 'problem' }));
+  await waitFor(() => expect(screen.queryByText(/^(Live|Last seen.*)$/)).toBeNull());
+});
+
 test('an older version of a booking never replaces a newer one', async () => {
   const { farmer, job, seenBy } = await booked('accept');
   store.dispatch(bookingReceived(await seenBy(farmer)));
