@@ -1,4 +1,5 @@
-import { SAMPLE_PLACE } from '@farm/fake-api';
+import { SAMPLE_PLACE, squareField } from '@farm/fake-api';
+import { bookableDays } from '@farm/shared';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { homePlaceChosen } from '@/features/draft';
 import { selectDraft } from '@/features/draft/draft-slice';
@@ -89,4 +90,56 @@ test('a saved field can be renamed, used for a JCB and deleted', async () => {
   await tap('Delete');
   await tap('Delete');
   expect(screen.queryByText('Your fields')).toBeNull();
+});
+
+test('sample rates are labelled on Home and on Quote, and real ones are not', async () => {
+  const label = 'These are sample rates, not market rates.';
+  await openWithDraft();
+  await screen.findByText('2.0 acres × ₹1,300');
+  expect(screen.queryByText(label)).toBeNull();
+
+  fake.setRate(ROTAVATOR_RATE).isSample = true;
+  await restartApp('/quote');
+  await screen.findByText(label);
+  store.dispatch(homePlaceChosen(RAHU));
+  await restartApp('/farmer');
+  await screen.findByText(label);
+});
+
+test("a village found by search moves Home to its district's rates, and is remembered", async () => {
+  fake.setRate({ ...ROTAVATOR_RATE, region: 'maharashtra/ahilyanagar', pricePerUnit: 1100 });
+  await openInRahu();
+  await screen.findByText('₹1,300/acre');
+  await tap(/Rahu, Pune/);
+  await fireEventAsync.changeText(await screen.findByLabelText('Village name'), 'Ralegan Siddhi');
+  await fireEventAsync.press(await screen.findByText('Ralegan Siddhi'));
+  await screen.findByText('₹1,100/acre');
+  expect(screen.queryByText('₹1,300/acre')).toBeNull();
+
+  await restartApp('/farmer');
+  await screen.findByText('Ralegan Siddhi, Ahilyanagar');
+});
+
+test('live bookings are listed soonest first, whatever order they were made in', async () => {
+  const farmer = fake.addUser('farmer');
+  const days = bookableDays(fake.now());
+  for (const [machineType, ahead] of [
+    ['seeder', 2],
+    ['tractor', 1],
+    ['plough', 3],
+  ]) {
+    fake.setRate({ ...ROTAVATOR_RATE, machineType });
+    await fake.as(farmer, 'POST /bookings', '', {
+      machineType,
+      fieldPolygon: squareField(2),
+      village: 'Rahu',
+      scheduledFor: new Date(days[ahead].slots[0]).toISOString(),
+      expectedTotal: 2600,
+    });
+  }
+  await renderApp({ as: farmer, at: '/farmer' });
+  const [first, second, third] = await screen.findAllByTestId('booking-strip');
+  expect(first).toHaveTextContent(/^Tractor/);
+  expect(second).toHaveTextContent(/^Seeder/);
+  expect(third).toHaveTextContent(/^Plough/);
 });
