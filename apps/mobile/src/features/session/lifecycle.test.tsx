@@ -46,6 +46,16 @@ test('the next person gets none of it', async () => {
   expect(kept()).toEqual(['device']);
 });
 
+test('a session that ends after a deletion request leaves nothing of the person', async () => {
+  const farmer = fake.addUser('farmer');
+  await fake.as(farmer, 'POST /me/deletion');
+  await signInAs(farmer);
+  store.dispatch({ type: 'test/fill' });
+  await fake.as(farmer, 'POST /auth/sign-out');
+  await store.dispatch(refreshUser());
+  expect(kept()).toEqual(['device']);
+});
+
 test('signing out with no server still leaves nothing of the person', async () => {
   const farmer = fake.addUser('farmer');
   await signInAs(farmer);

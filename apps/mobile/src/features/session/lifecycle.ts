@@ -43,6 +43,14 @@ startListening({
   },
 });
 
+// Erasure ends the session, and the person will not be back for their fields and drafts.
+startListening({
+  actionCreator: sessionLost,
+  effect: (_, { dispatch, getOriginalState }) => {
+    if (selectUser(getOriginalState())?.deletionRequestedAt) dispatch(personLeft());
+  },
+});
+
 /** Reads what the phone has kept: the saved state, the token and the language. It needs no network. */
 export async function restoreSession(): Promise<void> {
   // Android can lose the key that protects the token. The person then signs in again.
