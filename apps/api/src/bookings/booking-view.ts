@@ -21,7 +21,10 @@ function locationOf(
 ): DriverLocation | null {
   if (!isLive(booking.status) || !booking.roughMarker || !booking.acceptedAt) return null;
   const { lat = null, lng = null, seenAt } = lastSeen ?? {};
-  if (seenAt && lat !== null && lng !== null && mayFollow(booking, driverIsElsewhere, now)) {
+  // A position from before tracking began may be the driver's home.
+  const isShared =
+    seenAt && [seenAt.getTime(), now].every((at) => mayFollow(booking, driverIsElsewhere, at));
+  if (isShared && lat !== null && lng !== null) {
     return { lat, lng, at: seenAt.toISOString(), isLive: true };
   }
   const [roughLng, roughLat] = booking.roughMarker.coordinates;

@@ -44,6 +44,8 @@ test('the position is live from 2 hours before the slot to 6 hours past the esti
     at: hired.job.acceptedAt,
   });
   await advanceTo(startsAt - 2 * HOUR);
+  const beforeNextPing = await read(hired.farmer, hired.job);
+  expect(beforeNextPing.driverLocation).toMatchObject({ lng: 74.3, isLive: false });
   expect(await seesDriver()).toBe(true);
   await advanceTo(startsAt + 8 * HOUR - SECOND);
   expect(await seesDriver()).toBe(true);
