@@ -39,7 +39,7 @@ export function MachineGrid(): ReactNode {
         <Touchable
           testID={`machine-${machineType}`}
           style={[styles.tile, ground]}
-          onPress={() => openDraft({ machineType }, '/mark')}
+          onPress={() => openDraft(machineType)}
           onLongPress={() => router.navigate(`/machine/${machineType}`)}
         >
           <MachineDrawing machineType={machineType} size={80} />

@@ -30,9 +30,7 @@ function MachineDetails({ machineType }: { machineType: MachineType }): ReactNod
     <Screen
       back
       title={words.machine(machineType)}
-      footer={
-        <Button label={t('home.markPlace')} onPress={() => openDraft({ machineType }, '/mark')} />
-      }
+      footer={<Button label={t('home.markPlace')} onPress={() => openDraft(machineType)} />}
     >
       <Column style={[styles.hero, ground]}>
         <MachineDrawing machineType={machineType} size={168} />

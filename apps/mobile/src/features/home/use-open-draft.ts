@@ -1,13 +1,14 @@
+import type { MachineType } from '@farm/shared';
 import { router } from 'expo-router';
-import { draftEdited, useBook, type Draft } from '@/features/draft';
+import { draftEdited, useBook } from '@/features/draft';
 import { useAppDispatch } from '@/store';
 
-/** Edits the draft and opens it. While a Book is unanswered, it opens that on Quote instead. */
-export function useOpenDraft(): (edit: Partial<Draft>, screen: '/mark' | '/quote') => void {
+/** Opens the map for a machine. While a Book is unanswered, it opens that on Quote instead. */
+export function useOpenDraft(): (machineType: MachineType) => void {
   const dispatch = useAppDispatch();
   const { unanswered } = useBook();
-  return (edit, screen) => {
-    dispatch(draftEdited(edit));
-    router.navigate(unanswered ? '/quote' : screen);
+  return (machineType) => {
+    dispatch(draftEdited({ machineType }));
+    router.navigate(unanswered ? '/quote' : '/mark');
   };
 }
