@@ -37,9 +37,9 @@ function stepRoute(stepFrom: (body: unknown) => Step): (call: Call) => Booking {
 
 function list(call: Call): Booking[] {
   const { limit, before, live } = parse(bookingsQuery, call.query);
-  const { id } = call.user;
+  const { id, role } = call.user;
   const mine = [...call.world.jobs.values()]
-    .filter((job) => job.farmerId === id || job.driverId === id)
+    .filter((job) => (role === 'driver' ? job.driverId : job.farmerId) === id)
     .reverse();
   const after = mine.findIndex((job) => job.id === before);
   return mine

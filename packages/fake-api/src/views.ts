@@ -31,17 +31,17 @@ export function positionOf({ driver }: User): LngLat | null {
   return [driver.lastLng, driver.lastLat];
 }
 
-export function isFollowed(world: World, job: Job): boolean {
+export function isFollowed(world: World, job: Job, at = world.now()): boolean {
   if (!job.span) return false;
   const times = { scheduledFor: Date.parse(job.scheduledFor), endsAt: job.span.endsAt };
-  return isTrackable({ ...job, ...times }, world.now());
+  return isTrackable({ ...job, ...times }, at);
 }
 
 function locationOf(world: World, job: Job, driver: User): DriverLocation | null {
   const position = positionOf(driver);
   const at = driver.driver?.lastSeenAt;
   if (!position || !at || !ASSIGNED_STATUSES.includes(job.status)) return null;
-  const isLive = isFollowed(world, job);
+  const isLive = isFollowed(world, job) && isFollowed(world, job, Date.parse(at));
   const [lng, lat] = isLive ? position : roughly(position);
   return { lat, lng, at, isLive };
 }

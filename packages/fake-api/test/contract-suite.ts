@@ -200,6 +200,13 @@ export function describeContract(name, getTarget) {
       expect((await driver.read('/me')).driver).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
     });
 
+    it("lists only the bookings of a person's present role", async () => {
+      const { driver, job } = await api.jobAfter('accept', 'arrive', 'start', 'complete');
+      expect(await driver.read('/bookings')).toMatchObject([{ id: job.id }]);
+      await driver.call('PATCH', '/me', { role: 'farmer' });
+      expect(await driver.read('/bookings')).toEqual([]);
+    });
+
     it('hides a report from the driver it names, and the phones after a cancel', async () => {
       const { farmer, driver, job } = await api.jobAfter('accept');
       expect(await farmer.step(job, 'cancel', {})).toMatchObject(refused(400, 'reason_needed'));
