@@ -103,3 +103,9 @@ test('a driver who arrived offline learns that the farmer had cancelled', async 
   await restartApp('/driver');
   await screen.findByText('This booking was cancelled.');
 });
+
+test('the driver is told when the farmer reports that work cannot go on', async () => {
+  const { id, farmer } = await openJob(['accept', 'arrive']);
+  await act(() => fake.as(farmer, 'POST /bookings/:id/report', id, { kind: 'problem' }));
+  expect(await screen.findByText(/A problem was reported/)).toBeVisible();
+});

@@ -39,6 +39,7 @@ function OpenJob({ job }: { job: Booking }): ReactNode {
   return (
     <BookingFrame booking={job} footer={<NextStep job={job} />}>
       <LocationNote />
+      {job.hasProblem && <Note tone="danger">{t('tracking.problem')}</Note>}
       {job.status === 'in_progress' && <ProgressCard job={job} />}
       <QueueNotes />
       <BookingSummary booking={job} />
