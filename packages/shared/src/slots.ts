@@ -27,6 +27,11 @@ export function isBookableSlot(scheduledFor: number, now: number): boolean {
   return bookableDays(now).some(({ slots }) => slots.includes(scheduledFor));
 }
 
+/** A booking made for now has no slot: it is scheduled for the instant that it was made. */
+export function isForNow(booking: { scheduledFor: string; createdAt: string }): boolean {
+  return Date.parse(booking.scheduledFor) === Date.parse(booking.createdAt);
+}
+
 export interface Span {
   startsAt: number;
   endsAt: number;

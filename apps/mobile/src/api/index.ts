@@ -5,3 +5,4 @@ export { probeServer, useConnection, useOnResume, watchConnection } from './conn
 export { resumed, selectConnection } from './connection-slice';
 export { currentToken, setToken } from './credentials';
 export { asFailure, isRefusal, type Failure } from './failure';
+export { pagedBy } from './paging';

@@ -3,6 +3,7 @@ import {
   formatQuantity,
   indianDaysFrom,
   indianTime,
+  isForNow,
   type BookingStatus,
   type MachineType,
   type Problem,
@@ -87,9 +88,9 @@ function wordsIn(t: TFunction): Words {
       t(`common.quantity.${unit}`, { count: quantity, amount: formatQuantity(quantity, unit) }),
     rate: (rate, unit) => t(`common.rate.${unit}`, { rate }),
     dateTime: (instant) => t('common.dayAndTime', { day: date(instant), time: time(instant) }),
-    when: ({ scheduledFor, createdAt }, now) => {
-      const startsAt = Date.parse(scheduledFor);
-      const hours = startsAt === Date.parse(createdAt) ? time(startsAt) : slot(startsAt);
+    when: (booking, now) => {
+      const startsAt = Date.parse(booking.scheduledFor);
+      const hours = isForNow(booking) ? time(startsAt) : slot(startsAt);
       return t('common.dayAndTime', { day: day(startsAt, now), time: hours });
     },
     duration: (length) => {

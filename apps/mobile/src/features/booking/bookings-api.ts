@@ -1,6 +1,6 @@
 import { LIMITS } from '@farm/shared';
 import type { Booking, NewRating, NewReport, Rating } from '@farm/shared/contracts';
-import { api } from '@/api';
+import { api, pagedBy } from '@/api';
 
 type About<Body> = Body & { id: string };
 
@@ -16,10 +16,7 @@ export const bookingsApi = api.injectEndpoints({
       query: ({ pageParam }) => ({ url: '/bookings', params: { before: pageParam ?? undefined } }),
       // The same call lists other bookings after a change of role.
       keepUnusedDataFor: 0,
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: (page) => page[LIMITS.pageSize - 1]?.id,
-      },
+      infiniteQueryOptions: pagedBy<Booking>(({ id }) => id),
     }),
     cancelBooking: build.mutation<Booking, About<{ reason?: string }>>({
       query: ({ id, ...body }) => ({ url: `/bookings/${id}/cancel`, method: 'POST', body }),

@@ -1,11 +1,10 @@
-import { formatPhone } from '@farm/shared';
 import { space } from '@farm/shared/tokens';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { dial } from '@/platform/links';
-import { Card, Column, IconButton, Row, Text, toast } from '@/ui';
+import { Card, Column, IconButton, Row, Text } from '@/ui';
+import { call } from './call';
 
 interface PersonRowProps {
   side: 'farmer' | 'driver';
@@ -17,9 +16,6 @@ interface PersonRowProps {
 /** The other side of a booking, with a call button for as long as the number is shared. */
 export function PersonRow({ side, person: { name, phone }, children }: PersonRowProps): ReactNode {
   const { t } = useTranslation();
-  const call = async (number: string): Promise<void> => {
-    if (!(await dial(number))) toast.info(formatPhone(number));
-  };
   return (
     <Card sunken style={styles.card}>
       <Row gap="md">

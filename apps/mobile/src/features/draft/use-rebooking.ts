@@ -1,4 +1,4 @@
-import { isBookableSlot } from '@farm/shared';
+import { isBookableSlot, isForNow } from '@farm/shared';
 import type { Booking } from '@farm/shared/contracts';
 import { router } from 'expo-router';
 import { selectConnection, serverNow } from '@/api';
@@ -25,8 +25,7 @@ function tryAgain(booking: Booking): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (selectBookCall(getState()).isSending) return;
     const { id, village, region, total } = booking;
-    const slot = Date.parse(booking.scheduledFor);
-    const scheduledFor = slot === Date.parse(booking.createdAt) ? null : slot;
+    const scheduledFor = isForNow(booking) ? null : Date.parse(booking.scheduledFor);
     const draft = { ...draftFrom(booking), scheduledFor, replaces: id, earlierTotal: total };
     const canSend =
       !selectAttempt(getState()) &&

@@ -1,3 +1,4 @@
+import { isForNow } from '@farm/shared';
 import type { DriverRequest } from '@farm/shared/contracts';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -74,11 +75,7 @@ export function RequestCard(props: RequestCardProps): ReactNode {
           />
           <Fact
             icon={CalendarClock}
-            text={
-              request.scheduledFor === request.createdAt
-                ? t('common.now')
-                : words.when(request, now)
-            }
+            text={isForNow(request) ? t('common.now') : words.when(request, now)}
             detail={t('driver.requests.length', {
               length: words.duration(request.estimatedMinutes),
             })}

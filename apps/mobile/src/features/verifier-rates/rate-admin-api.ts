@@ -11,8 +11,7 @@ import type {
   RateWithdrawal,
   StateCoverage,
 } from '@farm/shared/contracts';
-import { api } from '@/api';
-import { pagedBy } from '@/features/verifier/paging';
+import { api, pagedBy } from '@/api';
 
 /** What a rate is for. */
 export type Subject = { region: string; machineType: MachineType };

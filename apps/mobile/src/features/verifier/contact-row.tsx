@@ -1,9 +1,9 @@
 import { formatPhone } from '@farm/shared';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
+import { call } from '@/features/booking/call';
 import { useTranslation } from '@/i18n';
-import { dial } from '@/platform/links';
-import { Column, IconButton, Row, Text, toast } from '@/ui';
+import { Column, IconButton, Row, Text } from '@/ui';
 import { nameOf } from './name-of';
 
 interface ContactRowProps {
@@ -14,9 +14,6 @@ interface ContactRowProps {
 
 export function ContactRow({ side, person }: ContactRowProps): ReactNode {
   const { t } = useTranslation();
-  const call = async (phone: string): Promise<void> => {
-    if (!(await dial(phone))) toast.info(formatPhone(phone));
-  };
   const role = t(`verifier.${side}`);
   return (
     <Row>

@@ -1,8 +1,7 @@
 import type { ReportKind, VerifyStatus } from '@farm/shared';
 import type { DeletionRequest, DriverReview, Report, ReportedDriver } from '@farm/shared/contracts';
-import { api } from '@/api';
+import { api, pagedBy } from '@/api';
 import { discardFile, keepReply, type LocalFile } from '@/platform/files';
-import { pagedBy } from './paging';
 
 type Application = Pick<DriverReview, 'userId' | 'submittedAt'>;
 
