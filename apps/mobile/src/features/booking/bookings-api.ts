@@ -14,8 +14,6 @@ export const bookingsApi = api.injectEndpoints({
     }),
     getHistory: build.infiniteQuery<Booking[], void, string | null>({
       query: ({ pageParam }) => ({ url: '/bookings', params: { before: pageParam ?? undefined } }),
-      // The same call lists other bookings after a change of role.
-      keepUnusedDataFor: 0,
       infiniteQueryOptions: pagedBy<Booking>(({ id }) => id),
     }),
     cancelBooking: build.mutation<Booking, About<{ reason?: string }>>({

@@ -1,22 +1,14 @@
 import { isLive } from '@farm/shared';
 import type { Booking } from '@farm/shared/contracts';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectUser } from '@/features/session';
 import { useAppSelector } from '@/store';
 import { selectBookings } from './bookings-store';
 
-/** Someone who has changed role still has the other role's bookings on the phone. */
-const selectInRole = createSelector([selectBookings, selectUser], (bookings, user) =>
-  bookings.filter(
-    ({ driverId, farmerId }) => (user?.role === 'driver' ? driverId : farmerId) === user?.id,
-  ),
-);
-
-const selectNewestFirst = createSelector([selectInRole], (bookings) =>
+const selectNewestFirst = createSelector([selectBookings], (bookings) =>
   [...bookings].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
 );
 
-export const selectLiveBookings = createSelector([selectInRole], (bookings) =>
+export const selectLiveBookings = createSelector([selectBookings], (bookings) =>
   bookings
     .filter(({ status }) => isLive(status))
     .sort(
