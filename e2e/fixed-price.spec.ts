@@ -44,6 +44,8 @@ test('one total is on every screen of both sides, while the rate keeps changing'
     await page.goBack();
   }
 
+  // Arrived asks first when the browser is slow to give a position.
+  await driver.addLocatorHandler(button(driver, 'Yes, I am here'), (yes) => yes.click());
   await button(driver, 'I have arrived').click();
   await button(driver, 'Start work').click();
   await button(farmer, 'Driver asked for more money').click();
