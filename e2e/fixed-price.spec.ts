@@ -2,6 +2,7 @@ import { expect, SAMPLE_PLACE, test } from './support';
 import { drawField, nextButton } from './support/marking';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { arrive } from './support/driving';
 
 test('one total is on every screen of both sides, while the rate keeps changing', async ({
   server,
@@ -44,9 +45,7 @@ test('one total is on every screen of both sides, while the rate keeps changing'
     await page.goBack();
   }
 
-  // Arrived asks first when the browser is slow to give a position.
-  await driver.addLocatorHandler(button(driver, 'Yes, I am here'), (yes) => yes.click());
-  await button(driver, 'I have arrived').click();
+  await arrive(driver);
   await button(driver, 'Start work').click();
   await button(farmer, 'Driver asked for more money').click();
   await expect(farmer.getByText('Pay only ₹2,600.')).toBeVisible();
