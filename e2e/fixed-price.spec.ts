@@ -1,8 +1,8 @@
 import { expect, SAMPLE_PLACE, test } from './support';
+import { arrive } from './support/driving';
 import { drawField, nextButton } from './support/marking';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
-import { arrive } from './support/driving';
 
 test('one total is on every screen of both sides, while the rate keeps changing', async ({
   server,
