@@ -19,6 +19,8 @@ import { i18n } from './i18n';
 interface Words {
   machine(type: MachineType): string;
   status(status: BookingStatus): string;
+  /** By the first part of a region, such as `tamil-nadu`. */
+  state(key: string): string;
   /** "2.04 acres" */
   quantity(quantity: number, unit: Unit): string;
   /** "₹1,300 per acre" */
@@ -84,6 +86,10 @@ function wordsIn(t: TFunction): Words {
     slot,
     machine: (type) => t(`machines.${type}`),
     status: (status) => t(`common.status.${status}`),
+    state: (key) => {
+      const names: Record<string, string> = t('villages.states', { returnObjects: true });
+      return names[key] ?? key;
+    },
     quantity: (quantity, unit) =>
       t(`common.quantity.${unit}`, { count: quantity, amount: formatQuantity(quantity, unit) }),
     rate: (rate, unit) => t(`common.rate.${unit}`, { rate }),

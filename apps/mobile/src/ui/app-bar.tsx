@@ -85,7 +85,12 @@ export function MintHeader({ title, trailing, children }: MintHeaderProps): Reac
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: size.target + space.sm, paddingVertical: space.xs, paddingRight: space.lg },
+  bar: {
+    minHeight: size.target + space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    paddingRight: space.lg,
+  },
   withBack: { paddingLeft: space.xs },
   topLevel: { paddingLeft: space.lg, paddingTop: space.lg },
   mint: {

@@ -1,6 +1,6 @@
 import { districtOf } from '@farm/places/districts';
 import type { ReactNode } from 'react';
-import { useTranslation } from '@/i18n';
+import { useTranslation, useWords } from '@/i18n';
 import { useAppDispatch } from '@/store';
 import { ChoiceRow, Column, Text } from '@/ui';
 import { draftEdited } from './draft-slice';
@@ -12,6 +12,7 @@ interface DistrictChoicesProps {
 
 /** It shows no rents, so that the answer is where the field is and not where it is cheaper. */
 export function DistrictChoices({ regions, chosen }: DistrictChoicesProps): ReactNode {
+  const words = useWords();
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
@@ -22,15 +23,17 @@ export function DistrictChoices({ regions, chosen }: DistrictChoicesProps): Reac
       <Text variant="small" tone="muted">
         {t('quote.nearBorder')}
       </Text>
-      {regions.map((region) => (
-        <ChoiceRow
-          key={region}
-          label={districtOf(region)?.name ?? region}
-          detail={districtOf(region)?.stateName}
-          selected={region === chosen}
-          onPress={() => dispatch(draftEdited({ region }))}
-        />
-      ))}
+      {regions
+        .flatMap((region) => districtOf(region) ?? [])
+        .map(({ region, name, stateKey }) => (
+          <ChoiceRow
+            key={region}
+            label={name}
+            detail={words.state(stateKey)}
+            selected={region === chosen}
+            onPress={() => dispatch(draftEdited({ region }))}
+          />
+        ))}
     </Column>
   );
 }

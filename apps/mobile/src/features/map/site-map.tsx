@@ -1,4 +1,11 @@
-import { anchorOf, distinctCorners, type LineString, type LngLat, type Site } from '@farm/shared';
+import {
+  anchorOf,
+  centreOf,
+  distinctCorners,
+  type LineString,
+  type LngLat,
+  type Site,
+} from '@farm/shared';
 import type { Booking } from '@farm/shared/contracts';
 import { radius, size, space } from '@farm/shared/tokens';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -34,12 +41,16 @@ export function SiteMap({ site, routeLine, driver, height = 220 }: SiteMapProps)
   const [isClose, setClose] = useState(false);
   const { fieldPolygon, pickup, drop, routeKind } = site;
 
-  const { shapes, places } = useMemo(() => {
+  const { shapes, places, pinsAt } = useMemo(() => {
     const field = distinctCorners(fieldPolygon?.coordinates[0] ?? []);
     const pins = [pickup, drop].flatMap((pin) => (pin ? [pin.coordinates] : []));
     const route = routeLine?.coordinates ?? [];
     const line = routeKind === 'road' ? { route } : { dashed: pins };
-    return { shapes: { field, ...line }, places: [...field, ...pins, ...route] };
+    return {
+      shapes: { field, ...line },
+      places: [...field, ...pins, ...route],
+      pinsAt: fieldPolygon ? [centreOf(field)] : pins,
+    };
   }, [fieldPolygon, pickup, drop, routeLine, routeKind]);
 
   const [lng, lat] = driver && !isClose ? driver : [];
@@ -52,7 +63,7 @@ export function SiteMap({ site, routeLine, driver, height = 220 }: SiteMapProps)
   const extent = { height };
   return (
     <View style={[styles.frame, extent]}>
-      <VillageMap focus={focus} shapes={shapes} insets={INSETS}>
+      <VillageMap focus={focus} shapes={shapes} insets={INSETS} pinsAt={pinsAt}>
         <SitePins site={site} />
         {driver && <DriverPin position={driver} />}
       </VillageMap>

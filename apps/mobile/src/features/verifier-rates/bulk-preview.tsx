@@ -24,7 +24,7 @@ function Difference({ difference }: { difference: RateDifference }): ReactNode {
     <Row top style={styles.difference}>
       <Column grow>
         <Text variant="small" tone="muted">
-          {`${words.machine(machineType)} · ${district?.name}, ${district?.stateName}`}
+          {`${words.machine(machineType)} · ${district?.name}, ${district && words.state(district.stateKey)}`}
         </Text>
         <Text variant="strong">{tariffWords(after, machineType)}</Text>
         <Text variant="small" tone={before ? 'muted' : 'green'}>

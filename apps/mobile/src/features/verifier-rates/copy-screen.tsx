@@ -51,7 +51,7 @@ function CopyRates({ source }: { source: District }): ReactNode {
       <Column gap="sm">
         <ChoiceRow
           multiple
-          label={t('verifier.allDistricts', { state: source.stateName })}
+          label={t('verifier.allDistricts', { state: words.state(source.stateKey) })}
           selected={hasAll}
           onPress={() => setTo(hasAll ? [] : others.map(({ region }) => region))}
         />

@@ -41,15 +41,16 @@ function MachineRate({ rate, ...subject }: Subject & { rate: Rate | undefined })
 }
 
 function DistrictRates({ district }: { district: District }): ReactNode {
+  const words = useWords();
   const { t } = useTranslation();
-  const { region, name, stateKey, stateName } = district;
+  const { region, name, stateKey } = district;
   const query = useRateTableQuery(stateKey);
   const rates = query.currentData?.find((each) => each.region === region)?.rates ?? [];
   return (
     <Screen
       back
       title={name}
-      subtitle={stateName}
+      subtitle={words.state(stateKey)}
       onRefresh={query.refetch}
       footer={
         rates.length > 0 && (

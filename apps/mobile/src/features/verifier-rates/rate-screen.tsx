@@ -78,7 +78,7 @@ function RateEditor(props: { district: District; machineType: MachineType }): Re
     <Screen
       back
       title={words.machine(machineType)}
-      subtitle={`${district.name}, ${district.stateName}`}
+      subtitle={`${district.name}, ${words.state(district.stateKey)}`}
       action={<MachineDrawing machineType={machineType} size={48} />}
       footer={history.currentData && footer}
     >

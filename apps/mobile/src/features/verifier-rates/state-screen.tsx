@@ -44,6 +44,7 @@ function DistrictList({ districts }: { districts: DistrictRates[] }): ReactNode 
 }
 
 function StateRates({ state }: { state: State }): ReactNode {
+  const words = useWords();
   const { t } = useTranslation();
   const isDesk = useWindowDimensions().width >= GRID_WIDTH;
   const [onlyMissing, setOnlyMissing] = useState(false);
@@ -51,7 +52,13 @@ function StateRates({ state }: { state: State }): ReactNode {
   const exportControl = useExportSheet(state.key);
   const Table = isDesk ? RateGrid : DistrictList;
   return (
-    <Screen back wide={isDesk} scroll={!isDesk} title={state.name} onRefresh={query.refetch}>
+    <Screen
+      back
+      wide={isDesk}
+      scroll={!isDesk}
+      title={words.state(state.key)}
+      onRefresh={query.refetch}
+    >
       <Row wrap spread>
         <Chip
           icon={Funnel}

@@ -1,11 +1,11 @@
-import { STATES, searchDistricts } from '@farm/places/districts';
+import { searchDistricts } from '@farm/places/districts';
 import type { StateCoverage } from '@farm/shared/contracts';
 import Download from 'lucide-react-native/icons/download';
 import Search from 'lucide-react-native/icons/search';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTranslation } from '@/i18n';
+import { useTranslation, useWords } from '@/i18n';
 import { Button, Column, ListRow, QueryView, Row, Screen, Text, TextField } from '@/ui';
 import { CoverageRow } from './coverage-row';
 import { useExportSheet } from './export-sheet';
@@ -15,16 +15,17 @@ import { useCoverageQuery } from './rate-admin-api';
 const MATCHES_SHOWN = 20;
 
 function Matches({ text }: { text: string }): ReactNode {
+  const words = useWords();
   const { t } = useTranslation();
   const districts = searchDistricts(text).slice(0, MATCHES_SHOWN);
   if (districts.length === 0) return <Text tone="muted">{t('verifier.noDistrict')}</Text>;
   return (
     <Column>
-      {districts.map(({ region, name, stateName }) => (
+      {districts.map(({ region, name, stateKey }) => (
         <ListRow
           key={region}
           label={name}
-          detail={stateName}
+          detail={words.state(stateKey)}
           onPress={() => open.district(region)}
         />
       ))}
@@ -34,13 +35,14 @@ function Matches({ text }: { text: string }): ReactNode {
 
 /** The states that are served come first. */
 function States({ coverage }: { coverage: StateCoverage[] }): ReactNode {
+  const words = useWords();
   const states = [...coverage].sort((a, b) => Math.sign(b.rateCount) - Math.sign(a.rateCount));
   return (
     <Column>
       {states.map(({ state, ...counts }) => (
         <CoverageRow
           key={state}
-          label={STATES.find(({ key }) => key === state)?.name ?? state}
+          label={words.state(state)}
           onPress={() => open.state(state)}
           {...counts}
         />

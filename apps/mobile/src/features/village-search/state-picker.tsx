@@ -1,9 +1,8 @@
 import { STATES } from '@farm/places/districts';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
-import { useTranslation } from '@/i18n';
+import { useTranslation, useWords } from '@/i18n';
 import { Column, ListRow, Screen } from '@/ui';
-import { useStateName } from './use-state-name';
 
 interface StatePickerProps {
   onPick: (stateKey: string) => void;
@@ -14,9 +13,9 @@ interface StatePickerProps {
 
 export function StatePicker({ onPick, onPickNearby, onBack }: StatePickerProps): ReactNode {
   const { t } = useTranslation();
-  const nameOf = useStateName();
+  const words = useWords();
   // Code point order is the alphabet's order in all our scripts.
-  const states = STATES.map(({ key }) => ({ key, name: nameOf(key) })).sort((a, b) =>
+  const states = STATES.map(({ key }) => ({ key, name: words.state(key) })).sort((a, b) =>
     a.name < b.name ? -1 : 1,
   );
   return (

@@ -7,10 +7,9 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTranslation } from '@/i18n';
+import { useTranslation, useWords } from '@/i18n';
 import { usePlaceSearch } from '@/places';
 import { Column, EmptyState, ListRow, SkeletonCards, Text } from '@/ui';
-import { useStateName } from './use-state-name';
 
 interface VillageResultsProps {
   name: string;
@@ -25,7 +24,7 @@ const FAR_KM = 100;
 export const VillageResults = memo(function VillageResults(props: VillageResultsProps): ReactNode {
   const { name, scope, onPick, onChangeState } = props;
   const { t } = useTranslation();
-  const stateName = useStateName();
+  const words = useWords();
   const { places, failed, retry } = usePlaceSearch(name, scope);
 
   if (failed) {
@@ -58,7 +57,7 @@ export const VillageResults = memo(function VillageResults(props: VillageResults
   const row = (place: Place, position: number): ReactNode => {
     const district = districtOf(place.region);
     const km = 'near' in scope ? Math.ceil(metresBetween(scope.near, place.at) / 1000) : 0;
-    const state = district && km > FAR_KM ? stateName(district.stateKey) : '';
+    const state = district && km > FAR_KM ? words.state(district.stateKey) : '';
     const areas = new Set([place.subdistrict, district?.name, state].filter(Boolean));
     return (
       <ListRow

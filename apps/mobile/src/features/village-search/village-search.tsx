@@ -5,12 +5,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useTranslation } from '@/i18n';
+import { useTranslation, useWords } from '@/i18n';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { Chip, Column, Overlay, Row, Screen, TextField } from '@/ui';
 import { StatePicker } from './state-picker';
 import { selectChosenState, stateChosen } from './state-slice';
-import { useStateName } from './use-state-name';
 import { VillageResults } from './village-results';
 
 interface VillageSearchProps {
@@ -29,7 +28,7 @@ export function VillageSearch({ visible, ...props }: VillageSearchProps): ReactN
 function OpenSearch({ near, onPick, onClose }: Omit<VillageSearchProps, 'visible'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const stateName = useStateName();
+  const words = useWords();
   const savedState = useAppSelector(selectChosenState);
   const [text, setText] = useState('');
   // Set once on opening, so that a late GPS fix does not reshuffle the list under a finger.
@@ -74,7 +73,7 @@ function OpenSearch({ near, onPick, onClose }: Omit<VillageSearchProps, 'visible
             <Row>
               <Chip
                 icon={ChevronDown}
-                label={'state' in scope ? stateName(scope.state) : t('villages.nearby')}
+                label={'state' in scope ? words.state(scope.state) : t('villages.nearby')}
                 onPress={changeState}
               />
             </Row>
