@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { CHROMIUM } from './support/browser';
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -15,10 +16,6 @@ export default defineConfig({
     actionTimeout: 20_000,
     ignoreHTTPSErrors: true,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.TEST_CHROMIUM ?? '/usr/bin/chromium',
-      // Nothing but loopback can be reached, by name or by number.
-      args: ['--no-proxy-server', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
-    },
+    launchOptions: CHROMIUM,
   },
 });

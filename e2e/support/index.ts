@@ -1,6 +1,7 @@
 import { SAMPLE_PLACE } from '@farm/fake-api';
 import type { Language, LngLat } from '@farm/shared';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { savedSession } from './browser';
 import { PHONE } from './screenshots';
 import { startSeedableServer, type Person, type Server } from './server';
 
@@ -31,20 +32,6 @@ interface Fixtures {
   open: (person: Person | null, options?: PhoneOptions) => Promise<Page>;
 }
 
-/** What the app has in storage after this person has chosen a language and signed in. */
-async function storageOf(person: Person, language: Language) {
-  const user = await person.api('PATCH /me', { language });
-  const saved = (slice: string, lifetime: string, state: object) => ({
-    name: `state:${slice}`,
-    value: JSON.stringify({ version: 1, lifetime, state }),
-  });
-  return [
-    { name: 'session-token', value: person.token },
-    saved('language', 'device', { chosen: language }),
-    saved('session', 'person', { user, ownerId: user.id }),
-  ];
-}
-
 export const test = base.extend<Fixtures>({
   serverEnv: [{}, { option: true }],
 
@@ -59,7 +46,9 @@ export const test = base.extend<Fixtures>({
     const uncaught: string[] = [];
     await provide(async (person, options = {}) => {
       const { path = '/', language = 'en', at = SAMPLE_PLACE, textScale, ...device } = options;
-      const localStorage = person ? await storageOf(person, language) : [];
+      const localStorage = person
+        ? savedSession(person.token, await person.api('PATCH /me', { language }))
+        : [];
       const context = await browser.newContext({
         baseURL: server.url,
         locale: `${language}-IN`,
