@@ -30,7 +30,8 @@ export async function createApp(
     bodyLimit: LIMITS.jsonBytes,
     // Long enough for the largest licence on a slow link.
     requestTimeout: 5 * MINUTE,
-    keepAliveTimeout: 75 * SECOND,
+    // Longer than a working driver's poll, since a TLS handshake costs more data than the call.
+    keepAliveTimeout: 150 * SECOND,
     return503OnClosing: false,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     genReqId: () => `${node}-${(++requests).toString(36)}`,
