@@ -24,6 +24,9 @@ import {
 } from '@/ui';
 import { FixedPrice } from '@/ui/fixed-price';
 
+/** The rest are drawn once these are showing. */
+const FIRST_SCREENFUL = 5;
+
 function BookAgain({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const { bookAgain } = useRebooking();
@@ -99,6 +102,7 @@ export function HistoryScreen(): ReactNode {
       <FlatList
         testID="history"
         data={bookings}
+        initialNumToRender={FIRST_SCREENFUL}
         renderItem={({ item }) => <HistoryCard booking={item} />}
         ListFooterComponent={<>{foot}</>}
         ListFooterComponentStyle={styles.foot}
