@@ -2,6 +2,13 @@ const { cpSync } = require('node:fs');
 const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+// Tree shaking. Expo reads its switches after this file, so `expo export`, Gradle and Xcode all get
+// it. The web build goes without, since it would take minutes longer to lose a seventh of its size.
+if (!process.argv.includes('web')) {
+  process.env.EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH = '1';
+  process.env.EXPO_UNSTABLE_TREE_SHAKING = '1';
+}
+
 const config = getDefaultConfig(__dirname);
 
 // Translations and place data ship as assets, outside the JavaScript bundle.

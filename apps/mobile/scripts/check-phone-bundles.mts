@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { APP_FOLDER, expo, scratchFolder } from './expo-command.mjs';
 
 /** Cheap phones read all of it from slow storage at each start. */
-const ANDROID_BYTECODE_LIMIT = 6_431_313;
+const ANDROID_BYTECODE_LIMIT = 5_750_000;
 
 /** The Hermes compiler has no build for Linux on Arm. */
 const cannotCompile = process.platform === 'linux' && process.arch === 'arm64';
