@@ -1,37 +1,29 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@farm/shared';
-import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client, Pool, type ClientConfig, type PoolClient } from 'pg';
+import { Client, Pool, type ClientConfig } from 'pg';
 import { OperatorError } from '../operator-error';
-import {
-  Database,
-  DRIZZLE_OPTIONS,
-  type Db,
-  type Listener,
-  type MigrationSession,
-} from './database';
+import { dbOver, migrationSession, type Lend } from './connections';
+import { Database, type Db, type Listener, type MigrationSession } from './database';
+import { isOutage } from './outage';
 
 const POOL_SIZE = 16;
 
 /** A lost connection also fails the query that uses it. An unheard event would end the process. */
 function ignoreLoss(): void {}
 
-/** Drizzle never returns a pooled connection whose `begin` failed, so outages would empty the pool. */
-function pooled(pool: Pool): Db {
-  const byClient = new WeakMap<PoolClient, Db>();
-  const db: Db = drizzle(pool, DRIZZLE_OPTIONS);
-  db.transaction = async (work, config) => {
+function lendFrom(pool: Pool): Lend {
+  return async (work) => {
     const client = await pool.connect();
+    let isLost = false;
     try {
-      const own = byClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
-      byClient.set(client, own);
-      return await own.transaction(work, config);
+      return await work(client);
+    } catch (error) {
+      isLost = isOutage(error);
+      throw error;
     } finally {
-      client.release();
+      client.release(isLost);
     }
   };
-  return db;
 }
 
 export class PostgresDatabase extends Database {
@@ -44,7 +36,7 @@ export class PostgresDatabase extends Database {
     this.pool = new Pool({ ...connection, max: POOL_SIZE, idleTimeoutMillis: 300 * SECOND })
       .on('error', ignoreLoss)
       .on('connect', (client) => client.on('error', ignoreLoss));
-    this.db = pooled(this.pool);
+    this.db = dbOver(lendFrom(this.pool));
   }
 
   static async open(url: string): Promise<Database> {
@@ -67,10 +59,7 @@ export class PostgresDatabase extends Database {
     const client = await this.pool.connect();
     try {
       await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
-      await work({
-        runScript: (statements) => client.query(statements),
-        applyMigrations: (migrationsFolder) => migrate(drizzle(client), { migrationsFolder }),
-      });
+      await work(migrationSession(client));
     } finally {
       // Ending the connection ends the lock.
       client.release(true);

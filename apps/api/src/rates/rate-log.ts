@@ -87,10 +87,13 @@ export async function append(
     )`);
 }
 
-/** Grows with every write. */
-export async function newestRevision(db: Db): Promise<number> {
-  const [row] = await db.select({ revision: max(rates.revision) }).from(rates);
-  return row?.revision ?? 0;
+/** Prepares the read of a number that grows with every write. */
+export function revisionReader(db: Db): () => Promise<number> {
+  const query = db
+    .select({ revision: max(rates.revision) })
+    .from(rates)
+    .prepare('rates_revision');
+  return async () => (await query.execute())[0]?.revision ?? 0;
 }
 
 function olderThan(before: string): SQL {

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Config } from '../config/config';
 import { Database } from '../db/database';
 import { requireDistrict } from './known-places';
-import { newestRevision } from './rate-log';
+import { revisionReader } from './rate-log';
 import { RatesService } from './rates.service';
 import { sharedRead } from './shared-read';
 
@@ -21,18 +21,21 @@ interface RateReply {
 export class RateReplies {
   private replies = new Map<string, RateReply>();
   private revision = 0;
+  private readonly readRevision;
 
   private readonly catchUp = sharedRead(async () => {
-    const revision = await newestRevision(this.database.db);
+    const revision = await this.readRevision();
     if (revision !== this.revision) this.forget();
     this.revision = revision;
   });
 
   constructor(
     private readonly config: Config,
-    private readonly database: Database,
+    { db }: Database,
     private readonly rates: RatesService,
-  ) {}
+  ) {
+    this.readRevision = revisionReader(db);
+  }
 
   async for(region: string): Promise<RateReply> {
     if (this.config.databaseUrl) await this.catchUp();
