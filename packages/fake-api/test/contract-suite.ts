@@ -64,6 +64,15 @@ export function describeContract(name, getTarget) {
       ]);
     });
 
+    it('ignores the heights in a field from a GPS tool', async () => {
+      const ring = TWO_ACRES.fieldPolygon.coordinates[0].map((corner) => [...corner, 560]);
+      const farmer = await api.signIn('farmer');
+      const { body } = await farmer.book({
+        fieldPolygon: { type: 'Polygon', coordinates: [ring] },
+      });
+      expect(body).toMatchObject({ total: 2600, fieldPolygon: TWO_ACRES.fieldPolygon });
+    });
+
     it('books nothing at a total that the farmer did not see', async () => {
       const farmer = await api.signIn('farmer');
       await api.setRate('rotavator', 1200, 700);

@@ -39,7 +39,12 @@ export const region = z
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
-const lngLat = z.tuple([longitude, latitude]);
+/** GeoJSON lets a position carry its height third, as GPS tools write it. Nothing here needs that. */
+const lngLat = z.preprocess(
+  (position) =>
+    Array.isArray(position) && position.length === 3 ? position.slice(0, 2) : position,
+  z.tuple([longitude, latitude]),
+);
 
 export const point = z.object({ type: z.literal('Point'), coordinates: lngLat });
 export const polygon = z.object({
