@@ -19,14 +19,31 @@ interface Ordering {
   tieBreak: PgColumn;
 }
 
-/** The filter and order of one page, newest first, found by index however deep it lies. */
-export function newestFirst(
+/** The rows on one side of the row that `before` names, or else those older than that time. */
+function beyond(
   { id: idColumn, time, tieBreak }: Ordering,
   before: PageQuery['before'],
-): { isOlder: SQL | undefined; order: SQL[] } {
-  const order = [desc(time), desc(tieBreak)];
-  if (!before) return { isOlder: undefined, order };
-  if (!id.safeParse(before).success) return { isOlder: lt(time, new Date(before)), order };
+  side: '<' | '>',
+): SQL | undefined {
+  if (!before) return undefined;
+  if (!id.safeParse(before).success) return lt(time, new Date(before));
   const last = sql`select ${time}, ${tieBreak} from ${idColumn.table} where ${idColumn} = ${before}`;
-  return { isOlder: sql`(${time}, ${tieBreak}) < (${last})`, order };
+  return sql`(${time}, ${tieBreak}) ${sql.raw(side)} (${last})`;
+}
+
+/** The filter and order of one page, newest first, found by index however deep it lies. */
+export function newestFirst(
+  ordering: Ordering,
+  before: PageQuery['before'],
+): { isOlder: SQL | undefined; order: SQL[] } {
+  const order = [desc(ordering.time), desc(ordering.tieBreak)];
+  return { isOlder: beyond(ordering, before, '<'), order };
+}
+
+/** The same for a queue, where the oldest matters most. */
+export function oldestFirst(
+  ordering: Ordering,
+  before: PageQuery['before'],
+): { isNext: SQL | undefined; order: PgColumn[] } {
+  return { isNext: beyond(ordering, before, '>'), order: [ordering.time, ordering.tieBreak] };
 }

@@ -155,6 +155,10 @@ test('a request blocks new work, is due in 30 days, and is carried out on day 28
     { dueAt },
     { dueAt },
   ]);
+  const [first, ...more] = await ok(market.verifier.get('/verifier/deletions?limit=1'));
+  const rest = await ok(market.verifier.get(`/verifier/deletions?before=${first.userId}`));
+  expect(more).toEqual([]);
+  expect([first, ...rest]).toEqual(await ok(market.verifier.get('/verifier/deletions')));
   await market.server.advance(SECOND);
   expect(await ok(market.verifier.get('/verifier/deletions'))).toEqual([]);
   expect(await farmer.get('/me')).toMatchObject(refused(401, 'signed_out'));

@@ -1,5 +1,10 @@
-import { deletionRequest, type DeletionRequest } from '@farm/shared/contracts';
-import { Controller, Get, Post } from '@nestjs/common';
+import {
+  deletionRequest,
+  pageQuery,
+  type DeletionRequest,
+  type PageQuery,
+} from '@farm/shared/contracts';
+import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Caller, Roles, type Account } from '../auth/access';
 import { IdParam } from '../http/id-param';
 import { Refusal } from '../http/refusal';
@@ -19,8 +24,8 @@ export class PrivacyController {
   @Get('verifier/deletions')
   @Roles('verifier')
   @Replies(deletionRequest.array())
-  listDeletions(): Promise<DeletionRequest[]> {
-    return this.privacy.requests();
+  listDeletions(@Query({ schema: pageQuery }) query: PageQuery): Promise<DeletionRequest[]> {
+    return this.privacy.requests(query);
   }
 
   @Post('verifier/deletions/:userId/erase')

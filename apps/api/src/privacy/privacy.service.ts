@@ -1,18 +1,21 @@
 import { DURATIONS, MINUTE } from '@farm/shared';
-import type { DeletionRequest } from '@farm/shared/contracts';
+import type { DeletionRequest, PageQuery } from '@farm/shared/contracts';
 import { Injectable } from '@nestjs/common';
-import { eq, isNotNull, lte } from 'drizzle-orm';
+import { and, eq, isNotNull, lte } from 'drizzle-orm';
 import { lockUser } from '../auth/lock-user';
 import { Sessions } from '../auth/sessions';
 import { users } from '../auth/users.table';
 import { BookingEvents } from '../bookings/booking-events';
 import { Clock } from '../clock';
 import { Database } from '../db/database';
+import { oldestFirst } from '../db/fragments';
 import { Sweeps } from '../db/sweeps';
 import { takeOffline } from '../drivers/profile';
 import { Refusal } from '../http/refusal';
 import { Log } from '../log';
 import { erase } from './erase';
+
+const ORDERING = { id: users.id, time: users.deletionRequestedAt, tieBreak: users.id };
 
 @Injectable()
 export class PrivacyService {
@@ -38,12 +41,14 @@ export class PrivacyService {
     });
   }
 
-  async requests(): Promise<DeletionRequest[]> {
+  async requests({ limit, before }: PageQuery): Promise<DeletionRequest[]> {
+    const { isNext, order } = oldestFirst(ORDERING, before);
     const rows = await this.database.db
       .select()
       .from(users)
-      .where(isNotNull(users.deletionRequestedAt))
-      .orderBy(users.deletionRequestedAt, users.id);
+      .where(and(isNotNull(users.deletionRequestedAt), isNext))
+      .orderBy(...order)
+      .limit(limit);
     return rows.flatMap(({ id, name, phone, deletionRequestedAt: askedAt }) => {
       if (!askedAt) return [];
       const dueAt = new Date(askedAt.getTime() + DURATIONS.erasureDue).toISOString();

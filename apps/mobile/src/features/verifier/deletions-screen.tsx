@@ -7,7 +7,8 @@ import { serverNow } from '@/api';
 import { useTranslation, useWords } from '@/i18n';
 import { Button, Card, Column, ConfirmSheet, Row, StatusChip, Text, toast } from '@/ui';
 import { nameOf } from './name-of';
-import { useDeletionsQuery, useEraseMutation } from './verifier-api';
+import { MoreButton } from './paging';
+import { useDeletionsInfiniteQuery, useEraseMutation } from './verifier-api';
 import { WorkList } from './work-list';
 
 const DUE_SOON = 7 * DAY;
@@ -67,18 +68,19 @@ function EraseSheet(props: { request: DeletionRequest; onClose: () => void }): R
 
 export function DeletionsScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useDeletionsQuery();
+  const query = useDeletionsInfiniteQuery();
   const [chosen, setChosen] = useState<DeletionRequest | null>(null);
   return (
     <WorkList
       title={t('common.tabs.deletions')}
       query={query}
-      items={query.currentData}
+      items={query.currentData?.pages.flat()}
       empty={{ icon: UserX, title: t('verifier.noDeletions') }}
       renderItem={(request) => (
         <RequestCard key={request.userId} request={request} onErase={() => setChosen(request)} />
       )}
     >
+      <MoreButton query={query} />
       {chosen && <EraseSheet request={chosen} onClose={() => setChosen(null)} />}
     </WorkList>
   );

@@ -13,7 +13,7 @@ export const {
   useReportsInfiniteQuery,
   useReportedDriversQuery,
   useCloseJobMutation,
-  useDeletionsQuery,
+  useDeletionsInfiniteQuery,
   useEraseMutation,
 } = api.enhanceEndpoints({ addTagTypes: ['Casework'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -77,8 +77,12 @@ export const {
       }),
       invalidatesTags: ['Casework'],
     }),
-    deletions: build.query<DeletionRequest[], void>({
-      query: () => '/verifier/deletions',
+    deletions: build.infiniteQuery<DeletionRequest[], void, string | null>({
+      infiniteQueryOptions: pagedBy<DeletionRequest>(({ userId }) => userId),
+      query: ({ pageParam }) => ({
+        url: '/verifier/deletions',
+        params: { before: pageParam ?? undefined },
+      }),
       providesTags: ['Casework'],
     }),
     erase: build.mutation<unknown, string>({
