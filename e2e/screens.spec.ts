@@ -3,10 +3,21 @@
 import { DURATIONS, placeAway } from '@farm/shared';
 import { DEFAULT_REGION, SAMPLE_PLACE, expect, test } from './support';
 import { layoutFaults } from './support/layout-faults';
-import { drawField, mapReady, nextButton, placePins } from './support/marking';
+import {
+  clearing,
+  drawField,
+  mapReady,
+  nextButton,
+  placePins,
+  rectangle,
+  tapAll,
+} from './support/marking';
 import { READERS, tourOf } from './support/tour';
 
 const NEARBY = placeAway(SAMPLE_PLACE, 90, 5000);
+/** Between Pune and Ahilyanagar. */
+const ON_THE_BORDER = [74.38, 18.87];
+const SHEET = 'state,district,machine,price per unit,min charge\nMaharashtra,Pune,jcb,2600,0';
 const LONG_NAME = 'Venkatanarasimha Raju Chintalapudi';
 
 test.describe.configure({ timeout: 600_000 });
@@ -92,6 +103,21 @@ for (const reader of READERS) {
     await page.getByRole('textbox', { name: t('villages.name') }).fill('Kedgaon');
     await look('village-search', 'villages.km');
     await finish('booking');
+  });
+
+  test(`a crossing and a border in ${reader.name}`, async ({ server, open }) => {
+    await server.addRates();
+    const page = await open(await server.addFarmer(), { ...phone, at: ON_THE_BORDER });
+    const { t, tap, look, finish } = tourOf(page, reader);
+    await page.getByTestId('machine-plough').click();
+    const [a, b, c, d] = rectangle(await clearing(page), 100);
+    await tapAll(page, [a, b, d, c]);
+    await look('mark-crossing', 'marker.fixOrder');
+    await tap('marker.fixOrder');
+    await expect(nextButton(page)).toHaveText(t('common.next'));
+    await nextButton(page).click();
+    await look('quote-district', 'quote.whichDistrict');
+    await finish('border');
   });
 
   test(`tracking screens in ${reader.name}`, async ({ server, open }) => {
@@ -181,7 +207,7 @@ for (const reader of READERS) {
   test(`verifier screens in ${reader.name}`, async ({ server, open }) => {
     await server.addRates();
     const page = await open(server.verifier, phone);
-    const { go, tab, look, fail, finish } = tourOf(page, reader);
+    const { go, tap, tab, look, fail, finish } = tourOf(page, reader);
     await look('rates', 'verifier.import');
     await tab('common.tabs.reports');
     await look('reports-empty', 'verifier.noReports');
@@ -214,6 +240,13 @@ for (const reader of READERS) {
     }
     await page.getByText(LONG_NAME).click();
     await look('verifier-driver', 'verifier.approve');
+    await go('/verifier/import');
+    const chooser = page.waitForEvent('filechooser');
+    await tap('verifier.chooseFile');
+    await (
+      await chooser
+    ).setFiles({ name: 'rates.csv', mimeType: 'text/csv', buffer: Buffer.from(SHEET) });
+    await look('verifier-preview', 'verifier.apply_one');
     await finish('verifier');
   });
 }

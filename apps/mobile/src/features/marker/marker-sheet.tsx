@@ -99,6 +99,8 @@ export function MarkerSheet({ editor, standing, middle, onSearch }: MarkerSheetP
   const accuracy = useAccuracyText(standing);
   const { measure, place, pricing } = quote;
   const { places, unit, selected } = editor;
+  // Near a border, the total waits for Quote to ask which district the field is in.
+  const total = place?.mustAskRegion ? undefined : pricing.price?.total;
   const isLost = !middle && places.length === 0;
 
   if (standing.waiting) return <GpsStep standing={standing} />;
@@ -130,11 +132,7 @@ export function MarkerSheet({ editor, standing, middle, onSearch }: MarkerSheetP
       ) : (
         <Button
           testID="marker-next"
-          label={
-            pricing.price
-              ? t('marker.nextWithTotal', { total: pricing.price.total })
-              : t('common.next')
-          }
+          label={total ? t('marker.nextWithTotal', { total }) : t('common.next')}
           disabled={!measure || obstacleOf(quote) !== null}
           onPress={() => router.navigate('/quote')}
         />
