@@ -51,7 +51,7 @@ function OpenJob({ job }: { job: Booking }): ReactNode {
           {job.note}
         </Note>
       ) : null}
-      {job.farmer && <PersonRow side="farmer" person={job.farmer} />}
+      <PersonRow side="farmer" booking={job} />
       <Note tone="plain" icon={Check}>
         {t(`price.included.${job.unit}`)}
       </Note>

@@ -42,7 +42,7 @@ function FarmersNextStep({ booking }: { booking: Booking }): ReactNode {
 /** A finished job. The farmer confirms the payment and then rates, now or later from History. */
 export function Completion({ booking, isFarmer }: StageProps): ReactNode {
   const { t } = useTranslation();
-  const { paymentMethod, farmerConfirmedPaid, rating, driver, farmer } = booking;
+  const { paymentMethod, farmerConfirmedPaid, rating } = booking;
   if (isFarmer && farmerConfirmedPaid && !rating) return <RateDriver booking={booking} />;
   const payment = farmerConfirmedPaid ? 'price.paidBy' : 'tracking.completion.recorded';
   return (
@@ -53,9 +53,7 @@ export function Completion({ booking, isFarmer }: StageProps): ReactNode {
         lines={[paymentMethod && t(`${payment}.${paymentMethod}`)]}
       />
       <FixedPrice price={booking} />
-      {isFarmer
-        ? driver && <DriverCard driver={driver} />
-        : farmer && <PersonRow side="farmer" person={farmer} />}
+      {isFarmer ? <DriverCard booking={booking} /> : <PersonRow side="farmer" booking={booking} />}
       {rating && (
         <Column gap="xs">
           <GivenStars stars={rating.stars} />

@@ -20,13 +20,14 @@ function Fact({ icon, text, tone }: { icon: IconShape; text: string; tone?: 'gre
   );
 }
 
-export function DriverCard({ driver }: { driver: NonNullable<Booking['driver']> }): ReactNode {
+export function DriverCard({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
-  const { ratingAvg, ratingCount, isVerified, vehicleReg } = driver;
+  if (!booking.driver) return null;
+  const { ratingAvg, ratingCount, isVerified, vehicleReg } = booking.driver;
   const rating =
     ratingCount > 0 ? `${ratingAvg.toFixed(1)} (${ratingCount})` : t('tracking.newDriver');
   return (
-    <PersonRow side="driver" person={driver}>
+    <PersonRow side="driver" booking={booking}>
       <Row wrap gap="md" style={styles.facts}>
         {isVerified && <Fact icon={BadgeCheck} text={t('tracking.verified')} tone="green" />}
         <Fact icon={Star} text={rating} />

@@ -32,7 +32,7 @@ export function Tracking({ booking }: { booking: Booking }): ReactNode {
       {booking.hasProblem && <Note tone="danger">{t('tracking.problem')}</Note>}
       {booking.status === 'in_progress' && <WorkProgress booking={booking} />}
       <DriverPosition booking={booking} />
-      {booking.driver && <DriverCard driver={booking.driver} />}
+      <DriverCard booking={booking} />
       <Card>
         <BookingSummary booking={booking} />
         <Text variant="small" tone="muted">
