@@ -5,10 +5,10 @@ import { savedSession } from './browser';
 import { PHONE } from './screenshots';
 import { startSeedableServer, type Person, type Server } from './server';
 
-export { DEFAULT_REGION, SAMPLE_PLACE, squareField } from '@farm/fake-api';
+export { DEFAULT_REGION, SAMPLE_PLACE } from '@farm/fake-api';
 export { expect } from '@playwright/test';
-export { PHONE, SMALL_PHONE, shoot } from './screenshots';
-export { LICENCE_PHOTO, type Person, type Server } from './server';
+export { shoot } from './screenshots';
+export { LICENCE_PHOTO, type Server } from './server';
 export { stringsIn } from './strings';
 
 interface PhoneOptions {

@@ -1,6 +1,6 @@
 export { requestFor } from './book';
 export { DistrictChoices } from './district-choices';
-export { answersOf, edited, EMPTY_DRAFT, isMarked, whereIs, type Draft } from './draft';
+export { answersOf, edited, EMPTY_DRAFT, isMarked, type Draft } from './draft';
 export { draftDiscarded, draftEdited, useDraft } from './draft-slice';
 export { homePlaceChosen, homePlaceSensed, selectHomePlace, useHomePlace } from './home-place';
 export { PlaceSheet } from './place-sheet';
