@@ -11,7 +11,7 @@ async function signIn(page: Page, server: Server, t = stringsIn('en')) {
   await field.fill(server.codeFor(PHONE));
 }
 
-test('acceptance 1: a Hindi phone preselects Hindi, and the next screens are in Hindi', async ({
+test('acceptance check 1: a Hindi phone preselects Hindi, and the next screens are in Hindi', async ({
   server,
   open,
 }) => {

@@ -18,7 +18,7 @@ async function follow({ server, open }, machineType, ...actions) {
   return { farmer, driver, job, step, page };
 }
 
-test('acceptance 4: a driver 5 km away accepts, and the farmer sees their marker', async ({
+test('acceptance check 4: a driver 5 km away accepts, and the farmer sees their marker', async ({
   server,
   open,
 }) => {
@@ -49,7 +49,7 @@ test('acceptance 4: a driver 5 km away accepts, and the farmer sees their marker
   await expect(farmer.getByText(/^Last seen \d+s ago$/)).toBeVisible();
 });
 
-test("acceptance 7: an accepted trolley's route is drawn from pickup to drop", async ({
+test("acceptance check 7: an accepted trolley's route is drawn from pickup to drop", async ({
   server,
   open,
 }) => {
@@ -59,7 +59,7 @@ test("acceptance 7: an accepted trolley's route is drawn from pickup to drop", a
   await expect.poll(() => drawn(page)).toContain('dashed');
 });
 
-test("acceptance 8: the farmer's bar shows a sprayer's 40%", async ({ server, open }) => {
+test("acceptance check 8: the farmer's bar shows a sprayer's 40%", async ({ server, open }) => {
   const { page, driver, job } = await follow(
     { server, open },
     'sprayer',
@@ -73,7 +73,7 @@ test("acceptance 8: the farmer's bar shows a sprayer's 40%", async ({ server, op
   await expect(page.getByText('0.8 of 2.0 acres sprayed')).toBeVisible();
 });
 
-test('acceptance 9: with no driver in ten minutes, the booking expires and offers Retry', async ({
+test('acceptance check 9: with no driver in ten minutes, the booking expires and offers Retry', async ({
   server,
   open,
 }) => {
@@ -89,7 +89,7 @@ test('acceptance 9: with no driver in ten minutes, the booking expires and offer
   ]);
 });
 
-test('acceptance 10: UPI is recorded and confirmed, and the job is rated once', async ({
+test('acceptance check 10: UPI is recorded and confirmed, and the job is rated once', async ({
   server,
   open,
 }) => {
