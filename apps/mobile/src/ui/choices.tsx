@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconShape } from './icon';
 import { Column } from './layout';
-import { Text } from './text';
+import { Detail, Text } from './text';
 import { Touchable } from './touchable';
 
 interface ChoiceProps {
@@ -83,11 +83,7 @@ export function ChoiceRow({
       {icon ? <Icon icon={icon} size={24} tone={selected ? 'green' : 'muted'} /> : leading}
       <Column grow>
         <Text variant={large ? 'cardTitle' : 'strong'}>{label}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail text={detail} />
       </Column>
       <View style={[styles.mark, multiple && styles.square, selected && styles.ticked]}>
         {selected && <Icon icon={Check} size={16} tone="inverse" />}

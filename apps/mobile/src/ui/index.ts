@@ -15,7 +15,7 @@ export { Skeleton, SkeletonCards } from './skeleton';
 export { EmptyState, FailedState, QueryView } from './states';
 export { BookingStatusChip, StatusChip } from './status-chip';
 export { TabBar, type Tab } from './tab-bar';
-export { Text } from './text';
+export { Detail, Text } from './text';
 export { TextField } from './text-field';
 export { useTextScale } from './text-scale';
 export { toast } from './toast';

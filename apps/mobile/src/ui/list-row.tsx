@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconShape } from './icon';
 import { Column, Row } from './layout';
-import { Text } from './text';
+import { Detail, Text } from './text';
 import { Touchable } from './touchable';
 
 interface ListRowProps {
@@ -34,11 +34,7 @@ export function ListRow(props: ListRowProps): ReactNode {
           </Text>
           {value ? <Text tone="muted">{value}</Text> : null}
         </Row>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail text={detail} />
       </Column>
       {trailing ?? (onPress && <Icon icon={ChevronRight} tone="muted" />)}
     </Frame>

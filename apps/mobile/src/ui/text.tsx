@@ -58,6 +58,15 @@ export function Text({
   );
 }
 
+/** The small grey line under a label. With no text it takes no room. */
+export function Detail({ text }: { text?: string | null }): ReactNode {
+  return text ? (
+    <Text variant="small" tone="muted">
+      {text}
+    </Text>
+  ) : null;
+}
+
 /** A name or a note in one script, inside a sentence in another. */
 function Runs({ text, weight }: { text: string; weight: Weight }): ReactNode {
   return splitByScript(text).map((run, index) => <Run key={index} text={run} weight={weight} />);

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServerNow } from '@/api';
 import { useWords } from '@/i18n';
-import { Column, Row, Text } from '@/ui';
+import { Column, Detail, Row, Text } from '@/ui';
 import { FieldOutline } from '@/ui/field-outline';
 import { MachineDrawing } from '@/ui/machines/machine-drawing';
 import { placeName } from './place-name';
@@ -33,11 +33,7 @@ export function BookingSummary({ booking, outlined }: BookingSummaryProps): Reac
           <Text variant="strong">{words.machine(machineType)}</Text>
           <Text>{words.quantity(quantity, unit)}</Text>
         </Row>
-        {place ? (
-          <Text variant="small" tone="muted">
-            {place}
-          </Text>
-        ) : null}
+        <Detail text={place} />
         <Text variant="small" tone="muted">
           {words.when(booking, now)}
         </Text>

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { Button, Column, Row, Text } from '@/ui';
+import { Button, Column, Detail, Row, Text } from '@/ui';
 import { DROP_BADGE, PICKUP_BADGE, PinBadge } from '@/ui/map';
 import { removeCorner } from './edits';
 import { TapHint } from './tap-hint';
@@ -33,11 +33,7 @@ export function Prompt({ picture, text, detail, isFigure, children }: PromptProp
         >
           {text}
         </Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail text={detail} />
       </Column>
       {children}
     </Row>
