@@ -11,6 +11,21 @@ export function askForCamera(): Promise<boolean> {
   );
 }
 
+const FRAME_WAIT = 100;
+const FRAME_TRIES = 50;
+
+/** A browser says that the camera is ready before its first frame has come. */
+async function takeFrame(camera: CameraView, triesLeft = FRAME_TRIES): Promise<string> {
+  try {
+    return (await camera.takePictureAsync()).uri;
+  } catch (error) {
+    const isEarly = (error as { code?: string }).code === 'ERR_CAMERA_NOT_READY';
+    if (!isEarly || triesLeft === 0) throw error;
+    await new Promise((resolve) => setTimeout(resolve, FRAME_WAIT));
+    return takeFrame(camera, triesLeft - 1);
+  }
+}
+
 export interface Shutter {
   /** Gives a JPEG that is small enough to send. Call it only after `onReady`. */
   takePhoto(): Promise<LocalFile>;
@@ -28,7 +43,7 @@ export function Viewfinder({ ref, onReady, onFail }: ViewfinderProps): ReactNode
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       if (!camera.current) throw new Error('The camera is closed.');
-      return shrinkPhoto((await camera.current.takePictureAsync()).uri);
+      return shrinkPhoto(await takeFrame(camera.current));
     },
   }));
   return (
