@@ -1,0 +1,1 @@
+CREATE INDEX "users_to_erase" ON "users" USING btree ("deletion_requested_at","id") WHERE "users"."deletion_requested_at" is not null;
