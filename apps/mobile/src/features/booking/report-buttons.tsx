@@ -37,11 +37,15 @@ export function ReportSheet({ booking, kind, onClose }: ReportSheetProps): React
     const { data } = await report({ id: booking.id, kind, note });
     if (data) onClose();
   };
+  // A cancelled booking has nothing to pay, and no land to work.
+  const advice =
+    booking.status !== 'cancelled' && t(`booking.report.${kind}`, { total: booking.total });
+  const promise = kind !== 'problem' && t(`booking.report.unseen.${kind}`);
   return (
     <ConfirmSheet
       visible
       title={t(`booking.reason.${kind}`)}
-      message={t(`booking.report.${kind}`, { total: booking.total })}
+      message={[advice, promise].filter(Boolean).join(' ')}
       confirmLabel={t('booking.report.send')}
       busy={isLoading}
       disabled={countCharacters(note) > LIMITS.textCharacters}

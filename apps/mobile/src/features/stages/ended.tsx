@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useConnection } from '@/api';
 import { BookingFrame } from '@/features/booking/booking-frame';
 import { BookingSummary } from '@/features/booking/booking-summary';
+import { ReportButtons } from '@/features/booking/report-buttons';
 import type { StageProps } from '@/features/booking/with-booking';
 import { useRebooking } from '@/features/draft/use-rebooking';
 import { useTranslation } from '@/i18n';
@@ -54,6 +55,9 @@ export function Ended({ booking, isFarmer }: StageProps): ReactNode {
         <BookingSummary booking={booking} />
         <FixedPrice price={booking} variant="line" />
       </Card>
+      {booking.acceptedAt && (
+        <ReportButtons booking={booking} side={isFarmer ? 'farmer' : 'driver'} />
+      )}
     </BookingFrame>
   );
 }

@@ -108,6 +108,25 @@ test('cancelling an accepted job needs a reason', async () => {
   expect(await seenBy(farmer)).toMatchObject({ total: 800, myReports: ['asked_more_money'] });
 });
 
+test('a farmer can report a driver who asked for more and then cancelled', async () => {
+  const { farmer, step, seenBy, at } = await booked('accept');
+  await step('cancel', { reason: 'breakdown' });
+  await renderApp({ as: farmer, at });
+  await tap('Driver asked for more money');
+  expect(screen.getByText(/^We will tell our office/)).toBeVisible();
+  await tap('Send report');
+  await screen.findByText('Our office has your report');
+  expect(await seenBy(farmer)).toMatchObject({ total: 800, myReports: ['asked_more_money'] });
+});
+
+test('a search that was cancelled has no driver to report', async () => {
+  const { farmer, job, at } = await booked();
+  await fake.as(farmer, 'POST /bookings/:id/cancel', job.id, {});
+  await renderApp({ as: farmer, at });
+  await screen.findByText('Cancelled by the farmer');
+  expect(screen.queryByText('Driver asked for more money')).toBeNull();
+});
+
 test('the slip opens offline after a restart, and is shared as text', async () => {
   const { driver, job } = await booked('accept', 'arrive', 'start', 'complete');
   await renderApp({ as: driver, at: '/driver/history' });
