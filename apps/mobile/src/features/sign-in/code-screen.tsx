@@ -35,8 +35,8 @@ function CodeForm({ phone, sentAt }: { phone: string; sentAt: number }): ReactNo
       return;
     }
     setFault(words.failure(error));
-    // Each try counts, so a refused code is cleared. One that never arrived can be sent again.
-    if (isRefusal(error)) setCode('');
+    // Each try counts, so a bad code is cleared. One that was never checked can be sent again.
+    if (isRefusal(error, 'wrong_code') || isRefusal(error, 'code_expired')) setCode('');
   };
 
   const change = (text: string): void => {
