@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Power from 'lucide-react-native/icons/power';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useConnection } from '@/api';
 import { useTranslation } from '@/i18n';
 import { Column, Icon, Text, Touchable } from '@/ui';
 
@@ -15,7 +16,7 @@ interface OnlineSwitchProps {
 /** The whole row is the switch: the system's own is too small for a moving tractor. */
 export function OnlineSwitch({ isOnline, isBusy, onPress }: OnlineSwitchProps): ReactNode {
   const { t } = useTranslation();
-  const state = isOnline ? 'online' : 'offline';
+  const getsRequests = useConnection() === 'online' && isOnline;
   return (
     <Touchable
       role="switch"
@@ -28,10 +29,10 @@ export function OnlineSwitch({ isOnline, isBusy, onPress }: OnlineSwitchProps): 
     >
       <Column grow>
         <Text variant="cardTitle" tone={isOnline ? 'green' : 'default'}>
-          {t(`driver.home.${state}`)}
+          {t(isOnline ? 'driver.home.online' : 'driver.home.offline')}
         </Text>
         <Text variant="small" tone="muted">
-          {t(`driver.home.${state}Detail`)}
+          {t(getsRequests ? 'driver.home.onlineDetail' : 'driver.home.offlineDetail')}
         </Text>
       </Column>
       <View style={[styles.track, isOnline && styles.on]}>

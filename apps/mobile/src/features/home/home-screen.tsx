@@ -12,7 +12,7 @@ import { Column, Screen, Text } from '@/ui';
 import { DraftCard } from './draft-card';
 import { HomeHeader } from './home-header';
 import { MachineGrid } from './machine-grid';
-import { RatesNote } from './rates-note';
+import { RatesFailure, RatesNote } from './rates-note';
 import { WorkChooser } from './work-chooser';
 
 function OpenBookings(): ReactNode {
@@ -45,6 +45,7 @@ export function HomeScreen(): ReactNode {
         <Text variant="cardTitle" heading>
           {t('home.machines')}
         </Text>
+        <RatesFailure />
         <MachineGrid />
         <RatesNote />
       </Column>

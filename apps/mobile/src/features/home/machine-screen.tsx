@@ -12,7 +12,7 @@ import { AvailabilityNote, useNearbyCounts } from '@/features/rates';
 import { useTranslation, useWords } from '@/i18n';
 import { Button, Column, ListRow, Note, Screen, Skeleton, Text } from '@/ui';
 import { MachineDrawing, tintOf } from '@/ui/machines/machine-drawing';
-import { RatesNote } from './rates-note';
+import { RatesFailure, RatesNote } from './rates-note';
 import { useLocalRates } from './use-local-rates';
 import { useOpenDraft } from './use-open-draft';
 
@@ -46,6 +46,7 @@ function MachineDetails({ machineType }: { machineType: MachineType }): ReactNod
           </Text>
         )}
       </Column>
+      <RatesFailure />
       <RatesNote />
       <AvailabilityNote machineType={machineType} at={at} />
       {drivers ? <Note icon={Users} title={t('home.drivers', { count: drivers })} /> : null}
