@@ -64,3 +64,16 @@ test('a driver registers, is rejected, sends a new licence and goes online', asy
   await page.getByRole('switch', { name: 'Online' }).click();
   await expect(page.getByText('No requests yet')).toBeVisible();
 });
+
+test('a new licence photo from the camera sends an approved driver back to pending', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.addDriver(), { path: '/onboarding' });
+  await page.context().grantPermissions(['camera']);
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Take a photo' }).click();
+  await expect(page.getByRole('img', { name: 'Licence photo or PDF' })).toBeVisible();
+  await page.getByRole('button', { name: 'Send for checking' }).click();
+  await expect(page.getByRole('heading', { name: 'Verification pending' })).toBeVisible();
+});

@@ -2,11 +2,16 @@ import type { User } from '@farm/shared/contracts';
 
 export const CHROMIUM = {
   executablePath: process.env.TEST_CHROMIUM ?? '/usr/bin/chromium',
-  // Nothing but loopback can be reached, by name or by number.
-  args: ['--no-proxy-server', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+  args: [
+    // Nothing but loopback can be reached, by name or by number.
+    '--no-proxy-server',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    // A test pattern stands in for the camera.
+    '--use-fake-device-for-media-stream',
+  ],
 };
 
-interface StorageEntry {
+export interface StorageEntry {
   name: string;
   value: string;
 }

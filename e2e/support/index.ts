@@ -1,7 +1,7 @@
 import { SAMPLE_PLACE } from '@farm/fake-api';
 import type { Language, LngLat } from '@farm/shared';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
-import { savedSession } from './browser';
+import { savedSession, type StorageEntry } from './browser';
 import { PHONE } from './screenshots';
 import { startSeedableServer, type Person, type Server } from './server';
 
@@ -12,8 +12,10 @@ export { LICENCE_PHOTO, type Server } from './server';
 export { stringsIn } from './strings';
 
 interface PhoneOptions {
-  /** Within the app, such as `/booking/1234`. */
-  path?: string;
+  /** Within the app, such as `/booking/1234`. Null leaves the app closed. */
+  path?: string | null;
+  /** What the phone has kept, besides the session. */
+  saved?: StorageEntry[];
   /** The phone's language, and also the app's for a signed-in person. */
   language?: Language;
   /** Where the phone is. Null denies the location permission. */
@@ -45,10 +47,17 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const uncaught: string[] = [];
     await provide(async (person, options = {}) => {
-      const { path = '/', language = 'en', at = SAMPLE_PLACE, textScale, ...device } = options;
+      const {
+        path = '/',
+        saved = [],
+        language = 'en',
+        at = SAMPLE_PLACE,
+        textScale,
+        ...device
+      } = options;
       const localStorage = person
-        ? savedSession(person.token, await person.api('PATCH /me', { language }))
-        : [];
+        ? [...savedSession(person.token, await person.api('PATCH /me', { language })), ...saved]
+        : saved;
       const context = await browser.newContext({
         baseURL: server.url,
         locale: `${language}-IN`,
@@ -65,7 +74,7 @@ export const test = base.extend<Fixtures>({
         const devTools = await context.newCDPSession(page);
         await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
       }
-      await page.goto(`/app${path}`);
+      if (path) await page.goto(`/app${path}`);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -38,6 +38,7 @@ export function tourOf(page: Page, { name: reader, language, textScale }: Reader
   const t = stringsIn(language);
   const faults = new Set<string>();
   const pictures: Buffer[] = [];
+  let isOffline = false;
 
   /** Words on the page, by their key. Any value fits a placeholder. */
   function wording(key: string) {
@@ -74,16 +75,27 @@ export function tourOf(page: Page, { name: reader, language, textScale }: Reader
       for (const fault of await accessFaults(page)) faults.add(`${name}: ${fault}`);
     },
 
-    /** From now on the server fails this route. */
-    fail: (pathname: string) =>
+    /** From now on the server fails every call, and serves only the app's own files. */
+    fail: () =>
       page.route(
-        (url) => url.pathname === pathname,
+        (url) => !url.pathname.startsWith('/app'),
         (route) =>
-          route.fulfill({
-            status: 500,
-            json: { code: 'server_error', message: t('refusals.server_error'), params: {} },
-          }),
+          isOffline
+            ? route.abort('internetdisconnected')
+            : route.fulfill({
+                status: 500,
+                json: { code: 'server_error', message: t('refusals.server_error'), params: {} },
+              }),
       ),
+
+    async whileOffline(during: () => Promise<unknown>) {
+      isOffline = true;
+      await page.context().setOffline(true);
+      await expect(text('common.strip.offline')).toBeVisible();
+      await during();
+      isOffline = false;
+      await page.context().setOffline(false);
+    },
 
     async finish(name: string) {
       await saveContactSheet(page, `${name}-${reader}`, pictures);
