@@ -1,29 +1,21 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { join } from 'node:path';
 import type { Role } from '@farm/shared';
 import { onTestFailed, onTestFinished, vi } from 'vitest';
 import { clientOf } from './client';
 import { newPhone, VERIFIER_PHONES } from './server';
+import { freePort } from './services';
 
 const CLI = join(import.meta.dirname, '../dist/cli.js');
 
 export const eventually = <Result>(check: () => Result, timeout = 180_000) =>
   vi.waitFor(check, { timeout, interval: 50 });
 
-export async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await new Promise((resolve) => server.close(resolve));
-  return String(port);
-}
-
-/** A process that ends with the test at the latest. */
-export function launch(file: string, args: string[], options = {}) {
-  const child = spawn(file, args, options);
+/** The built command, with only these settings. It ends with the test at the latest. */
+export function command(args: string[], env = {}) {
+  const child = spawn(process.execPath, [CLI, ...args], { env });
   const run = {
     output: '',
     exited: once(child, 'close').then(([code]) => code),
@@ -43,10 +35,6 @@ export function launch(file: string, args: string[], options = {}) {
   onTestFinished(async () => void (await run.stop('SIGKILL')));
   return run;
 }
-
-/** The built command, with only these settings. */
-export const command = (args: string[], env = {}) =>
-  launch(process.execPath, [CLI, ...args], { env });
 
 /** A server process. People sign in with the printed code, and keep working after `start()`. */
 export async function runServer(settings: { DATA_DIR: string }, args = ['serve']) {

@@ -1,11 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
 import { Client } from 'pg';
 import { copyEmptyDatabase } from './empty-database';
-
-export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'fmr-test-'));
+import { temporaryFolder } from './services';
 
 async function administer(url: string, statement: string) {
   const client = new Client(url);

@@ -2,7 +2,7 @@ import { X509Certificate } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
-import { temporaryFolder } from '../../test/storage';
+import { temporaryFolder } from '../../test/services';
 import { demoSettings } from '../demo/settings';
 import { loadCertificate } from './certificate';
 import { Config } from './config';

@@ -6,9 +6,10 @@ import { text } from 'node:stream/consumers';
 import { expect, it } from 'vitest';
 import { VERSION } from '../../src/version';
 import { clientOf } from '../client';
-import { command, eventually, freePort, runServer } from '../command';
+import { command, eventually, runServer } from '../command';
 import { book, kmAway, ok, read, step } from '../market';
-import { marketOn, embeddedStorage, scratchFolder, startPostgres } from './services';
+import { freePort } from '../services';
+import { marketOn, embeddedStorage, scratchFolder, startPostgres } from './fixtures';
 
 async function outcome(args: string[], env = {}) {
   const run = command(args, { DATA_DIR: await scratchFolder(), PORT: '0', ...env });

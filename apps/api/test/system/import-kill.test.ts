@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 import { runServer } from '../command';
 import { allIndiaRows, CSV, sheetOf } from '../rate-sheets';
 import { startTestServer } from '../server';
-import { embeddedStorage, startPostgres } from './services';
+import { embeddedStorage, startPostgres } from './fixtures';
 
 const STALLING_PRICE = 777;
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { command, eventually, runServer } from '../command';
 import { book, kmAway, ok, step } from '../market';
-import { marketOn, embeddedStorage, scratchFolder, startPostgres } from './services';
+import { marketOn, embeddedStorage, scratchFolder, startPostgres } from './fixtures';
 
 const KILLS = 20;
 const PAIRS = 4;

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { eventually, runServer } from '../command';
 import { book, kmAway, ok, PDF, read, refused, step } from '../market';
 import { newPhone } from '../server';
-import { marketOn, scratchFolder, startPostgres, startRedis } from './services';
+import { marketOn, scratchFolder, startPostgres, startRedis } from './fixtures';
 
 /** Two nodes that start, and so migrate, at the same moment. They share no folder. */
 async function startCluster() {
