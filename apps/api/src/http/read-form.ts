@@ -11,9 +11,19 @@ function contentOf(part: MultipartFile): Promise<Buffer> {
   });
 }
 
-/** A multipart body's parts by name, a file as a Buffer. A damaged form is the sender's fault. */
-export async function readForm(request: FastifyRequest): Promise<Map<string, unknown>> {
-  if (!request.isMultipart()) throw new Refusal('bad_input', { field: 'Content-Type' });
+/** The parser skips an overlong field, or bytes outside any part, for as long as they come. */
+function overflowOf({ raw }: FastifyRequest): Promise<never> {
+  let room = LIMITS.licenceBytes + LIMITS.jsonBytes;
+  return new Promise((_, reject) => {
+    raw.on('data', ({ length }: Buffer) => {
+      room -= length;
+      if (room < 0) reject(tooLarge(LIMITS.licenceBytes));
+    });
+  });
+}
+
+/** A damaged form is the sender's fault. */
+async function partsOf(request: FastifyRequest): Promise<Map<string, unknown>> {
   const form = new Map<string, unknown>();
   const limits = {
     fileSize: LIMITS.licenceBytes,
@@ -32,4 +42,10 @@ export async function readForm(request: FastifyRequest): Promise<Map<string, unk
       : new Refusal('bad_input', { field: 'body' });
   }
   return form;
+}
+
+/** A multipart body's parts by name, a file as a Buffer. */
+export async function readForm(request: FastifyRequest): Promise<Map<string, unknown>> {
+  if (!request.isMultipart()) throw new Refusal('bad_input', { field: 'Content-Type' });
+  return Promise.race([partsOf(request), overflowOf(request)]);
 }
