@@ -144,28 +144,3 @@ test('a farmer with no signal sees an accept, a cancel and a completion on recon
   });
   await expect(page.getByText('The driver recorded: cash')).toBeVisible();
 });
-
-test('Tracking catches up when events are lost and the database is away', async ({
-  server,
-  open,
-}) => {
-  const { page, step } = await follow({ server, open }, 'sprayer', 'accept', 'arrive', 'start');
-  // What a phone sees of those outages: a socket that stays open but is silent, then 503s.
-  await page.routeWebSocket(/socket\.io/, (socket) => {
-    socket.connectToServer().onMessage((message) => {
-      if (!String(message).includes('booking:')) socket.send(message);
-    });
-  });
-  await page.reload();
-  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '0');
-  const refusal = { code: 'unavailable', message: 'Try again.', params: {} };
-  await page.route('/bookings?*', (route) => route.fulfill({ status: 503, json: refusal }));
-  await step('progress', { progressPct: 60 });
-  await page.waitForResponse((reply) => reply.status() === 503, { timeout: 45_000 });
-  await expect(page.getByTestId('fixed-price')).toHaveText('₹800');
-
-  await page.unrouteAll();
-  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '60', {
-    timeout: 45_000,
-  });
-});

@@ -22,6 +22,8 @@ interface PhoneOptions {
   at?: LngLat | null;
   viewport?: { width: number; height: number };
   timezoneId?: string;
+  /** Another node of the same service. */
+  node?: Server;
   /** The browser's text size setting. 2 is 200%. */
   textScale?: number;
 }
@@ -53,16 +55,17 @@ export const test = base.extend<Fixtures>({
         language = 'en',
         at = SAMPLE_PLACE,
         textScale,
+        node = server,
         ...device
       } = options;
       const localStorage = person
         ? [...savedSession(person.token, await person.api('PATCH /me', { language })), ...saved]
         : saved;
       const context = await browser.newContext({
-        baseURL: server.url,
+        baseURL: node.url,
         locale: `${language}-IN`,
         viewport: PHONE,
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+        storageState: { cookies: [], origins: [{ origin: node.url, localStorage }] },
         permissions: at ? ['geolocation'] : [],
         geolocation: at ? { longitude: at[0], latitude: at[1], accuracy: 5 } : undefined,
         ...device,
