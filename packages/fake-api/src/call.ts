@@ -1,5 +1,4 @@
-import type { Problem } from '@farm/shared';
-import type { User } from '@farm/shared/contracts';
+import { problemIn, type User } from '@farm/shared/contracts';
 import type { z } from 'zod';
 import { Refused, type World } from './world';
 
@@ -31,7 +30,6 @@ export type Routes = Record<string, (call: Call) => unknown>;
 export function parse<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   const { data, error } = schema.safeParse(input);
   if (!error) return data;
-  const [issue] = error.issues;
-  const own: Problem | undefined = issue?.code === 'custom' ? issue.params?.refusal : undefined;
-  throw new Refused(own?.code ?? 'bad_input', own?.params ?? { field: issue?.path.join('.') });
+  const { code, params } = problemIn(error);
+  throw new Refused(code, params);
 }

@@ -2,6 +2,7 @@
 export const REFUSAL_STATUS = {
   bad_input: 400,
   text_too_long: 400,
+  out_of_range: 400,
   bad_phone: 400,
   wrong_code: 400,
   code_expired: 400,

@@ -1,4 +1,4 @@
-import type { Problem } from '@farm/shared';
+import { problemIn } from '@farm/shared/contracts';
 import type { ArgumentMetadata, PipeTransform } from '@nestjs/common';
 import { z } from 'zod';
 import { Refusal } from './refusal';
@@ -7,14 +7,11 @@ import { Refusal } from './refusal';
 export function parseInput<Output>(
   schema: z.ZodType<Output>,
   value: unknown,
-  name = 'body',
+  name?: string,
 ): Output {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  const own: Problem | undefined = issue?.code === 'custom' ? issue.params?.refusal : undefined;
-  const field = issue?.path.join('.').slice(0, 60) || name;
-  throw new Refusal(own?.code ?? 'bad_input', { field, ...own?.params });
+  throw Refusal.of(problemIn(result.error, name));
 }
 
 /** Applies the `schema` given to `@Body`, `@Query` or `@Param`. */

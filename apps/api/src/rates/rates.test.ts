@@ -92,13 +92,17 @@ describe('reading', () => {
 
 describe('editing', () => {
   it.each([
-    [{ pricePerUnit: 0 }, 'bad_input'],
-    [{ pricePerUnit: 900.5 }, 'bad_input'],
-    [{ pricePerUnit: 100_001 }, 'bad_input'],
-    [{ minCharge: -1 }, 'bad_input'],
-    [{ region: 'bihar/atlantis' }, 'unknown_region'],
-  ])('refuses %j', async (change, code) => {
-    expect(await save('bihar/patna', 900, change)).toMatchObject({ status: 400, body: { code } });
+    [{ pricePerUnit: 0 }, 'out_of_range', /^pricePerUnit.* 1 to 100000/],
+    [{ pricePerUnit: 900.5 }, 'out_of_range', /whole number/],
+    [{ pricePerUnit: 100_001 }, 'out_of_range', /^pricePerUnit.* 1 to 100000/],
+    [{ minCharge: -1 }, 'out_of_range', /^minCharge.* 0 to 100000/],
+    [{ minCharge: '500' }, 'bad_input', /minCharge/],
+    [{ region: 'bihar/atlantis' }, 'unknown_region', /district/],
+  ])('refuses %j', async (change, code, message) => {
+    expect(await save('bihar/patna', 900, change)).toMatchObject({
+      status: 400,
+      body: { code, message: expect.stringMatching(message) },
+    });
     expect(await history('bihar/patna')).toEqual([]);
   });
 

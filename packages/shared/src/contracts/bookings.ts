@@ -14,6 +14,7 @@ import {
   polygon,
   region,
   rupees,
+  wholeNumber,
 } from './common';
 
 const price = z.object({
@@ -55,7 +56,7 @@ export const idempotencyKey = z
 /** The socket's `join`. */
 export const joinRequest = z.object({ bookingId: id });
 
-const stars = z.int().min(1).max(5);
+const stars = wholeNumber(1, 5);
 
 const person = z.object({ name: z.string().nullable(), phone: z.string().nullable() });
 
@@ -137,7 +138,7 @@ export const driverRequest = price.extend({
 });
 export type DriverRequest = z.infer<typeof driverRequest>;
 
-export const progressBody = z.object({ progressPct: z.int().min(0).max(100) });
+export const progressBody = z.object({ progressPct: wholeNumber(0, 100) });
 export type ProgressBody = z.infer<typeof progressBody>;
 
 export const completionBody = z.object({ paymentMethod: z.enum(PAYMENT_METHODS) });

@@ -9,6 +9,24 @@ export function refusedAs(refusal: Problem): { params: { refusal: Problem } } {
   return { params: { refusal } };
 }
 
+/** The refusal for input that broke its contract. `name` stands for the whole value. */
+export function problemIn({ issues: [issue] }: z.ZodError, name = 'body'): Problem {
+  const own: Problem | undefined = issue?.code === 'custom' ? issue.params?.refusal : undefined;
+  const field = issue?.path.join('.').slice(0, 60) || name;
+  return problem(own?.code ?? 'bad_input', { field, ...own?.params });
+}
+
+/** Its refusal names both limits. */
+export function wholeNumber(min: number, max: number): z.ZodNumber {
+  return z
+    .number()
+    .refine(
+      (value) => Number.isInteger(value) && value >= min && value <= max,
+      refusedAs(problem('out_of_range', { min, max })),
+    )
+    .meta({ type: 'integer', minimum: min, maximum: max });
+}
+
 /** NUL and half a surrogate pair, which PostgreSQL cannot store. */
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
@@ -54,7 +72,7 @@ export const polygon = z.object({
 export const lineString = z.object({ type: z.literal('LineString'), coordinates: z.array(lngLat) });
 
 export const pageQuery = z.object({
-  limit: z.coerce.number().int().min(1).max(LIMITS.maxPageSize).default(LIMITS.pageSize),
+  limit: z.preprocess(Number, wholeNumber(1, LIMITS.maxPageSize)).prefault(LIMITS.pageSize),
   before: z
     .union([id, instant])
     .optional()

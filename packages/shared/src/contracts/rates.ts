@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { UNITS } from '../machines';
-import { id, instant, machineType, pageQuery, region, rupees } from './common';
+import { id, instant, machineType, pageQuery, region, rupees, wholeNumber } from './common';
 
 export const rate = z.object({
   id,
@@ -18,8 +18,8 @@ export type Rate = z.infer<typeof rate>;
 export const rateChange = z.object({
   region,
   machineType,
-  pricePerUnit: rupees.min(1).max(LIMITS.maxRupees),
-  minCharge: rupees.max(LIMITS.maxRupees),
+  pricePerUnit: wholeNumber(1, LIMITS.maxRupees),
+  minCharge: wholeNumber(0, LIMITS.maxRupees),
   basedOn: id
     .nullish()
     .describe('The id of the rate being replaced, or null for none. A newer one refuses the save.'),
