@@ -102,6 +102,10 @@ for (const reader of READERS) {
     await tap('marker.search');
     await page.getByRole('textbox', { name: t('villages.name') }).fill('Kedgaon');
     await look('village-search', 'villages.km');
+    await page.getByRole('textbox', { name: t('villages.name') }).fill('Ralegan Siddhi');
+    await page.getByRole('button', { name: /^Ralegan Siddhi/ }).click();
+    await tap('marker.clear');
+    await look('mark-rough-village', 'marker.roughly');
     await finish('booking');
   });
 

@@ -1,5 +1,5 @@
 import { expect, SAMPLE_PLACE, shoot, stringsIn, test } from './support';
-import { mapReady } from './support/marking';
+import { clearing, mapReady, tapAll, zoomOf } from './support/marking';
 
 const CASES = [
   ['en', 'maharashtra', 'Ralegaon Sidhi', 'Ralegan Siddhi', 'Parner, Ahilyanagar'],
@@ -36,6 +36,29 @@ for (const [language, state, typed, village, area] of CASES) {
     await expect(page.getByRole('button', { name: village })).toBeVisible();
   });
 }
+
+test('a roughly placed village says so and opens far out, unless the phone is near it', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.addFarmer(), { path: '/mark', at: null });
+  await page.getByRole('button', { name: 'Search village' }).click();
+  await page.getByText('Maharashtra').click();
+  await page.getByRole('textbox').fill('Ralegan Siddhi');
+  await page.getByRole('button', { name: /^Ralegan Siddhi/ }).click();
+  const doubt = page.getByText(/^Ralegan Siddhi is somewhere around here/);
+  await expect(doubt).toBeVisible();
+  await tapAll(page, [await clearing(page)]);
+  await expect(page.getByText('Tap each corner of your field.')).toBeVisible();
+  await expect(doubt).toBeHidden();
+
+  await page.reload();
+  await expect(doubt).toBeVisible();
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ longitude: 74.415, latitude: 18.9154 });
+  await page.reload();
+  await expect.poll(() => zoomOf(page)).toBe(17);
+});
 
 test('Field Marker reads under 1 MB of places, and its search goes on offline', async ({
   server,

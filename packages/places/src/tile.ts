@@ -7,6 +7,8 @@ export interface Place {
   subdistrict: string;
   region: string;
   at: LngLat;
+  /** The position is a guess, which can be many kilometres off. */
+  isApproximate: boolean;
 }
 
 /** Up to a few thousand neighbouring places, addressed by row. */
@@ -38,6 +40,12 @@ export class Tile {
 
   place(row: number): Place {
     const [subdistrict, region] = this.file.areas[this.file.area[row]!]!;
-    return { name: this.names[row]!, subdistrict, region, at: [this.lng(row), this.lat(row)] };
+    return {
+      name: this.names[row]!,
+      subdistrict,
+      region,
+      at: [this.lng(row), this.lat(row)],
+      isApproximate: row >= this.file.firstApproximate,
+    };
   }
 }

@@ -1,7 +1,7 @@
 import { formatWhole, type LngLat } from '@farm/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useDeferredValue, type ComponentProps, type ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n';
 import {
   DROP_BADGE,
@@ -101,7 +101,8 @@ function Corners({ editor, isCrossed }: DrawnMarksProps): ReactNode {
   );
 }
 
-const Marks = memo(function Marks({ editor, isCrossed }: DrawnMarksProps): ReactNode {
+/** The corners or pins on the map. Each can be dragged, or tapped and then given a new place. */
+export function DrawnMarks({ editor, isCrossed }: DrawnMarksProps): ReactNode {
   const { pickup, drop } = editor.draft;
   if (editor.unit === 'acre') return <Corners editor={editor} isCrossed={isCrossed} />;
   const isAlone = editor.unit === 'hour';
@@ -111,11 +112,4 @@ const Marks = memo(function Marks({ editor, isCrossed }: DrawnMarksProps): React
       {drop && !isAlone && <Mark position={drop} {...gripOn('drop', editor)} />}
     </>
   );
-});
-
-/** The corners or pins on the map. Each can be dragged, or tapped and then given a new place. */
-export function DrawnMarks(props: DrawnMarksProps): ReactNode {
-  // After a tap the total is painted first. A pin in hand must keep up with the finger.
-  const deferred = useDeferredValue(props);
-  return <Marks {...(props.editor.held === null ? deferred : props)} />;
 }

@@ -6,21 +6,19 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { draftEdited, homePlaceChosen, useHomePlace } from '@/features/draft';
-import { VillageMap } from '@/features/map/village-map';
 import { onField, type SavedField } from '@/features/saved-fields';
 import { VillageSearch } from '@/features/village-search';
 import { askLocationPermission } from '@/platform/location';
 import { useAppDispatch } from '@/store';
 import { Column, pageWidth } from '@/ui';
-import { HereDot, pixelsBetween, type MapHandle, type Viewport } from '@/ui/map';
-import { DrawnMarks } from './drawn-marks';
+import { pixelsBetween, type MapHandle, type Viewport } from '@/ui/map';
 import { cleared, placesOf } from './edits';
 import { CONTROL_STRIP, EditControls, TopControls } from './map-controls';
+import { MarkerMap } from './marker-map';
 import { MarkerSheet } from './marker-sheet';
 import { NoLocationSheet } from './no-location-sheet';
-import { crossedSides } from './sides';
 import { useEditor } from './use-editor';
-import { useFocus } from './use-focus';
+import { ROUGH_ZOOM, useFocus } from './use-focus';
 import { useHandler } from './use-handler';
 import { useStanding } from './use-standing';
 
@@ -40,14 +38,16 @@ export function MarkerScreen(): ReactNode {
   const home = useHomePlace();
   const editor = useEditor();
   const { unit, places, draft } = editor;
-  const { focus, fix, isLocating, show, locate } = useFocus(unit, places);
+  const { focus, fix, isLocating, show, showVillage, roughVillage, locate } = useFocus(
+    unit,
+    places,
+  );
   const map = useRef<MapHandle>(null);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [sheetHeight, setSheetHeight] = useState(USUAL_SHEET_HEIGHT);
   const [open, setOpen] = useState<'search' | 'noLocation' | null>(null);
 
   const standing = useStanding(useIsFocused(), (at) => show(placesOf(unit, editor.place(at))));
-  const me = standing.fix ?? fix;
 
   const safe = useSafeAreaInsets();
   const insets = {
@@ -56,18 +56,13 @@ export function MarkerScreen(): ReactNode {
     bottom: sheetHeight + SCALE_STRIP + CONTROL_STRIP - space.sm,
     left: space.xl,
   };
-  const middle = useMemo(() => {
-    const camera = viewport ?? { centre: centreOf(focus.places), zoom: focus.zoom };
-    return camera.zoom >= MARKING_ZOOM[unit] ? camera.centre : null;
-  }, [viewport, focus, unit]);
+  const view = useMemo(
+    () => viewport ?? { centre: centreOf(focus.places), zoom: focus.zoom },
+    [viewport, focus],
+  );
+  const middle = view.zoom >= MARKING_ZOOM[unit] ? view.centre : null;
 
-  const { corners, pickup, drop } = draft;
-  const shapes = useMemo(() => {
-    if (unit === 'acre') return { field: corners, faults: crossedSides(corners) };
-    return { dashed: placesOf(unit, { corners, pickup, drop }) };
-  }, [unit, corners, pickup, drop]);
-
-  const onPress = (at: LngLat): void => {
+  const onPress = useHandler((at: LngLat) => {
     const zoom = map.current?.look().zoom ?? focus.zoom;
     if (zoom < MARKING_ZOOM[unit]) {
       show([at], zoom + TAP_ZOOM_LEVELS);
@@ -78,7 +73,7 @@ export function MarkerScreen(): ReactNode {
     // The other end of a trip may be in a village that was left behind.
     const isOff = (pin: LngLat): boolean => pixelsBetween(pin, at, zoom) > (viewport?.width ?? 0);
     if (unit === 'km' && placed.some(isOff)) show(placed, zoom);
-  };
+  });
   const onZoom = useHandler((levels: number) => {
     const camera = map.current?.look();
     if (camera) show([camera.centre], camera.zoom + levels);
@@ -96,7 +91,7 @@ export function MarkerScreen(): ReactNode {
   const onClose = useHandler(() => setOpen(null));
   const onVillage = (place: Place): void => {
     setOpen(null);
-    show([place.at]);
+    showVillage(place);
     if (!home) dispatch(homePlaceChosen(place));
   };
   const onSavedField = (field: SavedField): void => {
@@ -112,18 +107,16 @@ export function MarkerScreen(): ReactNode {
   ];
   return (
     <View role="main" style={styles.screen}>
-      <VillageMap
+      <MarkerMap
         ref={map}
+        editor={editor}
+        here={(standing.fix ?? fix)?.position}
         focus={focus}
-        shapes={shapes}
         insets={insets}
         footer={(viewport?.width ?? 0) > DESK_WIDTH ? 0 : sheetHeight}
         onPress={onPress}
         onRest={setViewport}
-      >
-        {me && <HereDot position={me.position} />}
-        <DrawnMarks editor={editor} isCrossed={Boolean(shapes.faults?.length)} />
-      </VillageMap>
+      />
       <View style={[styles.controls, top]}>
         <TopControls
           isLocating={isLocating}
@@ -145,7 +138,13 @@ export function MarkerScreen(): ReactNode {
           layout.height > 0 && setSheetHeight(layout.height)
         }
       >
-        <MarkerSheet editor={editor} standing={standing} middle={middle} onSearch={onSearch} />
+        <MarkerSheet
+          editor={editor}
+          standing={standing}
+          middle={middle}
+          roughVillage={view.zoom < ROUGH_ZOOM + 2 ? roughVillage : null}
+          onSearch={onSearch}
+        />
       </Column>
       <VillageSearch
         visible={open === 'search'}

@@ -26,13 +26,14 @@ function obstacleOf({ pricing: { status }, place }: DraftQuote): 'no_service' | 
   return status === 'no_rate' && !place?.mustAskRegion ? status : null;
 }
 
-function BeforeMarking({ editor, middle }: { editor: Editor; middle: LngLat }): ReactNode {
+function BeforeMarking(props: { editor: Editor; middle: LngLat; doubt: string | null }): ReactNode {
+  const { editor, middle, doubt } = props;
   const place = useLocated(middle).located?.place;
   return (
     <>
       <NextTap
         editor={editor}
-        detail={place && placeName({ village: place.name, region: place.region })}
+        detail={doubt ?? (place && placeName({ village: place.name, region: place.region }))}
       />
       <AvailabilityNote machineType={editor.draft.machineType} at={middle} />
     </>
@@ -90,10 +91,13 @@ interface MarkerSheetProps {
   standing: Standing;
   /** The place on show, or null while the map is too far out to mark anything. */
   middle: LngLat | null;
+  /** The village on show, if the list knows only roughly where it is. */
+  roughVillage: string | null;
   onSearch: () => void;
 }
 
-export function MarkerSheet({ editor, standing, middle, onSearch }: MarkerSheetProps): ReactNode {
+export function MarkerSheet(props: MarkerSheetProps): ReactNode {
+  const { editor, standing, middle, roughVillage, onSearch } = props;
   const { t } = useTranslation();
   const quote = useQuoteOf(editor.draft);
   const accuracy = useAccuracyText(standing);
@@ -102,14 +106,17 @@ export function MarkerSheet({ editor, standing, middle, onSearch }: MarkerSheetP
   // Near a border, the total waits for Quote to ask which district the field is in.
   const total = place?.mustAskRegion ? undefined : pricing.price?.total;
   const isLost = !middle && places.length === 0;
+  const doubt = roughVillage && t('marker.roughly', { village: roughVillage });
 
   if (standing.waiting) return <GpsStep standing={standing} />;
 
   const content = (): ReactNode => {
     if (selected !== null) return <MoveStep editor={editor} />;
-    if (isLost)
-      return <Prompt picture={<IconDisc icon={MapPin} />} text={t('marker.findVillage')} />;
-    if (middle && places.length === 0) return <BeforeMarking editor={editor} middle={middle} />;
+    if (isLost) {
+      const text = t(doubt ? 'marker.tapNearField' : 'marker.findVillage');
+      return <Prompt picture={<IconDisc icon={MapPin} />} text={text} detail={doubt} />;
+    }
+    if (middle && places.length === 0) return <BeforeMarking {...{ editor, middle, doubt }} />;
     const isEnough = places.length >= MARKS_NEEDED[unit];
     if (isEnough && !measure) return <Fault editor={editor} quote={quote} />;
     return (
@@ -117,7 +124,7 @@ export function MarkerSheet({ editor, standing, middle, onSearch }: MarkerSheetP
         {measure ? (
           <Measured editor={editor} measure={measure} region={place?.region} />
         ) : (
-          <NextTap editor={editor} detail={accuracy} />
+          <NextTap editor={editor} detail={doubt ?? accuracy} />
         )}
         <PlaceRow quote={quote} />
       </>
@@ -127,7 +134,7 @@ export function MarkerSheet({ editor, standing, middle, onSearch }: MarkerSheetP
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>{content()}</ScrollView>
-      {isLost ? (
+      {isLost && !doubt ? (
         <Button icon={Search} label={t('common.search')} onPress={onSearch} />
       ) : (
         <Button

@@ -1,4 +1,5 @@
-import type { LngLat, Unit } from '@farm/shared';
+import type { Place } from '@farm/places';
+import { metresBetween, type LngLat, type Unit } from '@farm/shared';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useHomePlace } from '@/features/draft';
 import {
@@ -11,6 +12,11 @@ import { FIELD_ZOOM, type Focus } from '@/ui/map';
 
 /** A field, a yard, and the few kilometres of a usual trip. */
 const WORKING_ZOOM: Record<Unit, number> = { acre: FIELD_ZOOM, hour: FIELD_ZOOM - 1, km: 12 };
+
+/** A village whose position is a guess is shown among its neighbours. */
+export const ROUGH_ZOOM = 11.5;
+/** A phone this near such a guess is taken to be in that village. */
+const ROUGH_METRES = 30_000;
 
 const ALL_INDIA: Focus = {
   places: [
@@ -26,6 +32,9 @@ interface Framing {
   fix: Fix | null;
   isLocating: boolean;
   show: (places: readonly LngLat[], zoom?: number) => void;
+  showVillage: (village: Place) => void;
+  /** The village last asked for, if the list knows only roughly where it is. */
+  roughVillage: string | null;
   /** Goes to the phone's position, and tells whether there was one. */
   locate: () => Promise<boolean>;
 }
@@ -40,13 +49,25 @@ export function useFocus(unit: Unit, marked: readonly LngLat[]): Framing {
     places,
     zoom,
   });
+  const aroundVillage = ({ at, isApproximate }: Place): Focus =>
+    around([at], isApproximate ? ROUGH_ZOOM : undefined);
+  const [village, setVillage] = useState<Place | null>(marked.length > 0 ? null : home);
   const [opening] = useState(() => {
     if (marked.length > 0) return around(marked);
-    return home ? around([home.at]) : ALL_INDIA;
+    return home ? aroundVillage(home) : ALL_INDIA;
   });
   const [focus, setFocus] = useState(opening);
   const [fix, setFix] = useState<Fix | null>(null);
   const [isLocating, setLocating] = useState(false);
+
+  const showPhone = ({ position }: Fix): void => {
+    setVillage(null);
+    setFocus(around([position]));
+  };
+  const isElsewhere = ({ position }: Fix): boolean =>
+    Boolean(
+      home?.isChosen && !(home.isApproximate && metresBetween(position, home.at) < ROUGH_METRES),
+    );
 
   const firstPermission = useEffectEvent(() =>
     // With somewhere to start from, no question interrupts the farmer.
@@ -54,8 +75,7 @@ export function useFocus(unit: Unit, marked: readonly LngLat[]): Framing {
   );
   const onFirstFix = useEffectEvent((found: Fix | null) => {
     setFix(found);
-    const isFree = focus === opening && marked.length === 0 && !home?.isChosen;
-    if (found && isFree) setFocus(around([found.position]));
+    if (found && focus === opening && marked.length === 0 && !isElsewhere(found)) showPhone(found);
   });
   useEffect(() => {
     void firstPermission().then(async (answer) => {
@@ -68,12 +88,17 @@ export function useFocus(unit: Unit, marked: readonly LngLat[]): Framing {
     fix,
     isLocating,
     show: (places, zoom) => setFocus(around(places, zoom)),
+    showVillage: (picked) => {
+      setVillage(picked);
+      setFocus(aroundVillage(picked));
+    },
+    roughVillage: village?.isApproximate ? village.name : null,
     locate: async () => {
       setLocating(true);
       const found = (await askLocationPermission()) === 'granted' ? await getFix() : null;
       setLocating(false);
       setFix(found);
-      if (found) setFocus(around([found.position]));
+      if (found) showPhone(found);
       return found !== null;
     },
   };
