@@ -47,7 +47,7 @@ test('one total is on every screen of both sides, while the rate keeps changing'
 
   await arrive(driver);
   await button(driver, 'Start work').click();
-  await button(farmer, 'Driver asked for more money').click();
+  await button(farmer, /^Driver asked for more money/).click();
   await expect(farmer.getByText('Pay only ₹2,600.')).toBeVisible();
   await button(farmer, 'Send report').click();
   await afterARateChange(farmer, farmer.getByText('Our office has your report'));

@@ -158,7 +158,7 @@ for (const reader of READERS) {
     await driver.api(`POST /bookings/${dropped.id}/cancel`, { reason: 'breakdown' });
     await go(`/booking/${dropped.id}`);
     await look('cancelled', 'booking.ended.findAnother');
-    await tap('booking.reason.asked_more_money');
+    await page.getByRole('button', { name: t('booking.reason.asked_more_money') }).click();
     await look('report', 'booking.report.send');
     await server.book(farmer, 'harvester');
     await go('/farmer');

@@ -82,7 +82,7 @@ export function ReportButtons({ booking, side }: { booking: Booking; side: Side 
             key={kind}
             icon={isSent ? CircleCheck : ICONS[kind]}
             label={t(`booking.reason.${kind}`)}
-            detail={isSent ? t('booking.report.sent') : undefined}
+            detail={t(isSent ? 'booking.report.sent' : 'booking.report.open')}
             onPress={isSent ? undefined : () => setOpen(kind)}
           />
         );

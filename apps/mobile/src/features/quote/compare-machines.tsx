@@ -57,7 +57,6 @@ export function CompareMachines({ current, quote, onSwitch }: CompareMachinesPro
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: 92,
     alignItems: 'center',
     padding: space.sm,
     borderRadius: radius.card,
