@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY, DURATIONS, HOUR, type Role } from '@farm/shared';
 import { Injectable } from '@nestjs/common';
-import { eq, lte } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { LRUCache } from 'lru-cache';
 import { Clock } from '../clock';
@@ -38,6 +38,7 @@ export class Sessions {
   private readonly sign: (claims: object) => string;
   private readonly verify: (token: string) => { sub: string };
   private readonly verified = new LRUCache<string, Claims>({ max: CACHED_USERS });
+  private readonly ofUser;
   private readonly byUser: Cache<ById>;
   private readonly watchers: ((userId?: string) => Promise<void>)[] = [];
 
@@ -51,6 +52,18 @@ export class Sessions {
   ) {
     this.sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
     this.verify = createVerifier({ key, algorithms: ['HS256'], requiredClaims: ['sub'] });
+    this.ofUser = database.db
+      .select({
+        sessionId: sessions.id,
+        expiresAt: sessions.expiresAt,
+        phone: users.phone,
+        role: users.role,
+        language: users.language,
+      })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(eq(sessions.userId, sql.placeholder('id')))
+      .prepare('sessions_of_user');
     this.byUser = caches.create('sessions', {
       max: CACHED_USERS,
       onForget: async (userId) => {
@@ -135,17 +148,7 @@ export class Sessions {
   }
 
   private async load(id: string): Promise<ById> {
-    const rows = await this.database.db
-      .select({
-        sessionId: sessions.id,
-        expiresAt: sessions.expiresAt,
-        phone: users.phone,
-        role: users.role,
-        language: users.language,
-      })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .where(eq(sessions.userId, id));
+    const rows = await this.ofUser.execute({ id });
     return new Map(
       rows.map(({ sessionId, expiresAt, language, ...user }) => [
         sessionId,
