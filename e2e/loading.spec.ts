@@ -21,7 +21,9 @@ test('the map, the place data and other languages load only when needed', async 
   // A place near a tile's corner needs its neighbours.
   expect((await loaded(/(tile_\d+)/)).length).toBeLessThanOrEqual(4);
 
+  const library = page.waitForResponse(/maplibre-gl\.mjs/);
   await page.getByTestId('machine-rotavator').click();
+  expect((await library).headers()['cache-control']).toContain('immutable');
   await mapReady(page);
   expect(await loaded(/(maplibre|names_)/)).toEqual(['maplibre']);
 });

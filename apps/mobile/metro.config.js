@@ -19,9 +19,11 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// The web map loads MapLibre as static files, which saves compiling it.
+// The web map loads MapLibre as static files, which saves compiling it. With its version in their
+// path, browsers keep them for good.
+const mapFolder = `public/generated/maplibre-${require('maplibre-gl/package.json').version}`;
 for (const file of ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs']) {
-  cpSync(require.resolve(`maplibre-gl/dist/${file}`), join(__dirname, 'public/generated', file));
+  cpSync(require.resolve(`maplibre-gl/dist/${file}`), join(__dirname, mapFolder, file));
 }
 
 module.exports = config;

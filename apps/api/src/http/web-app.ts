@@ -9,8 +9,8 @@ import type { RefusalFilter } from './refusal.filter';
 
 const MAPBOX = 'https://api.mapbox.com';
 
-/** Expo puts a hash of the content in the name of every file that it builds. */
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\./;
+/** Expo names what it builds by a hash of the content, and a copied library's folder has its version. */
+const NEVER_CHANGES = /[.-][0-9a-f]{32}(@\dx)?\.|^generated\/\w+-[\d.]+\//;
 
 const SOURCES = {
   defaultSrc: ["'self'"],
@@ -63,7 +63,7 @@ export async function serveWebApp(
           .header('vary', 'accept-encoding')
           .header(
             'cache-control',
-            HASHED_NAME.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
+            NEVER_CHANGES.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
           )
           .sendFile(isFile ? path : 'index.html', { etag: isFile, lastModified: false });
       });

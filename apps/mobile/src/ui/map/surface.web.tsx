@@ -1,4 +1,5 @@
 import type * as MapLibre from 'maplibre-gl';
+import { version } from 'maplibre-gl/package.json';
 import {
   createContext,
   use,
@@ -16,7 +17,7 @@ import { GROUND_STYLE, IMAGERY_LAYER, imageryOf, layersOf, sourcesOf } from './s
 import type { AnchorProps, SurfaceProps } from './surface-props';
 
 /** metro.config.js copies the library here, beside the worker that it looks for. */
-const LIBRARY = `${__DEV__ ? '' : (process.env.EXPO_BASE_URL ?? '')}/generated/maplibre-gl.mjs`;
+const LIBRARY = `${__DEV__ ? '' : (process.env.EXPO_BASE_URL ?? '')}/generated/maplibre-${version}/maplibre-gl.mjs`;
 
 let failedLoads = 0;
 
