@@ -1,5 +1,5 @@
 import type { PlaceIndex } from '@farm/places';
-import { useCallback, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 import { useOnResume } from '@/api';
 import { placeIndex } from './place-index';
 
@@ -25,7 +25,8 @@ export function useLookup<Answer>(lookup: Lookup<Answer> | null): LookupState<An
     placeIndex()
       .then(lookup)
       .then(
-        (answer) => wanted && setLast({ lookup, answer }),
+        // The tap or keystroke that asked is painted first.
+        (answer) => wanted && startTransition(() => setLast({ lookup, answer })),
         () => wanted && setLast({ lookup, failed: true }),
       );
     return () => {

@@ -1,5 +1,6 @@
 export { MintHeader, goBack } from './app-bar';
 export { AppFrame, CoveredEdge } from './app-frame';
+export { BelowTheFold } from './below-the-fold';
 export { Button, IconButton } from './button';
 export { Card } from './card';
 export { Chip, ChoiceRow } from './choices';

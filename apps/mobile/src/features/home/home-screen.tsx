@@ -8,7 +8,7 @@ import { edited, EMPTY_DRAFT, openCopy } from '@/features/draft';
 import { onField, SavedFields } from '@/features/saved-fields';
 import { useTranslation } from '@/i18n';
 import { useAppDispatch } from '@/store';
-import { Column, Screen, Text } from '@/ui';
+import { BelowTheFold, Column, Screen, Text } from '@/ui';
 import { DraftCard } from './draft-card';
 import { HomeHeader } from './home-header';
 import { MachineGrid } from './machine-grid';
@@ -49,7 +49,9 @@ export function HomeScreen(): ReactNode {
         <MachineGrid />
         <RatesNote />
       </Column>
-      <WorkChooser />
+      <BelowTheFold>
+        <WorkChooser />
+      </BelowTheFold>
     </Screen>
   );
 }

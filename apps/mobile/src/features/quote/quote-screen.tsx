@@ -7,7 +7,7 @@ import { draftEdited, useBook, useDraft, useQuoteOf } from '@/features/draft';
 import { SaveFieldRow } from '@/features/saved-fields';
 import { useTranslation, useWords } from '@/i18n';
 import { useAppDispatch } from '@/store';
-import { EmptyState, Screen } from '@/ui';
+import { BelowTheFold, EmptyState, Screen } from '@/ui';
 import { BookFooter } from './book-footer';
 import { CompareMachines } from './compare-machines';
 import { RentSection } from './rent-section';
@@ -66,20 +66,22 @@ export function QuoteScreen(): ReactNode {
       {(!isHeld || isSending) && <SameWorkNote draft={draft} now={now} />}
       <WorkCard draft={draft} measure={measure} place={place} isHeld={isHeld} />
       {!isOutdated && <RentSection quote={quote} />}
-      <WhenPicker
-        value={scheduledFor}
-        now={now}
-        minutes={estimateMinutes(machineType, measure.quantity)}
-        onChange={(slot) => dispatch(draftEdited({ scheduledFor: slot }))}
-      />
-      {isField && (
-        <CompareMachines
-          current={machineType}
-          quote={quote}
-          onSwitch={(other) => dispatch(draftEdited({ machineType: other }))}
+      <BelowTheFold>
+        <WhenPicker
+          value={scheduledFor}
+          now={now}
+          minutes={estimateMinutes(machineType, measure.quantity)}
+          onChange={(slot) => dispatch(draftEdited({ scheduledFor: slot }))}
         />
-      )}
-      {isField && <SaveFieldRow draft={draft} suggestion={place?.village ?? ''} />}
+        {isField && (
+          <CompareMachines
+            current={machineType}
+            quote={quote}
+            onSwitch={(other) => dispatch(draftEdited({ machineType: other }))}
+          />
+        )}
+        {isField && <SaveFieldRow draft={draft} suggestion={place?.village ?? ''} />}
+      </BelowTheFold>
     </Screen>
   );
 }
