@@ -99,6 +99,9 @@ for (const reader of READERS) {
     await look('quote-changed', 'quote.changed.title');
     await whileOffline(() => look('quote-offline', 'quote.blocked.offline'));
     await go('/mark');
+    await page.getByRole('button', { name: t('quote.editPlace') }).click();
+    await look('place', 'quote.note');
+    await tap('common.close');
     await tap('marker.search');
     await page.getByRole('textbox', { name: t('villages.name') }).fill('Kedgaon');
     await look('village-search', 'villages.km');
@@ -138,6 +141,8 @@ for (const reader of READERS) {
     await whileOffline(() => look('tracking-offline', 'tracking.verified'));
     await tap('booking.cancel.open');
     await look('cancel', 'booking.cancel.question');
+    await page.getByRole('radio', { name: t('booking.reason.other') }).click();
+    await look('cancel-other', page.getByRole('textbox'));
     await tap('common.close');
     for (const action of ['arrive', 'start', 'progress']) await step(action, { progressPct: 40 });
     await page.reload();
@@ -253,6 +258,8 @@ for (const reader of READERS) {
     }
     await page.getByText(LONG_NAME).click();
     await look('verifier-driver', 'verifier.approve');
+    await tap('verifier.reject');
+    await look('verifier-reject', page.getByRole('textbox'));
     await go('/verifier/import');
     const chooser = page.waitForEvent('filechooser');
     await tap('verifier.chooseFile');

@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { LANGUAGES, type Language } from '@farm/shared';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { ABOVE_KEYBOARD, coveredField, fieldsOn } from './keyboard-faults';
 import { layoutFaults } from './layout-faults';
 import { PHONE, SMALL_PHONE, capture, saveContactSheet } from './screenshots';
 import { stringsIn } from './strings';
@@ -47,6 +48,18 @@ export function tourOf(page: Page, { name: reader, language, textScale }: Reader
   }
   const text = (key: string) => page.getByText(wording(key)).filter({ visible: true }).first();
 
+  async function lookWithKeyboard(name: string) {
+    const fields = await fieldsOn(page);
+    if (fields.length === 0) return;
+    await page.setViewportSize(ABOVE_KEYBOARD);
+    for (const field of fields) {
+      const fault = await coveredField(field);
+      if (fault) faults.add(`${name}: ${fault}`);
+    }
+    pictures.push(await capture(page, `${name}-keyboard`));
+    await page.setViewportSize(PHONE);
+  }
+
   return {
     t,
     go: (path: string) => page.goto(`/app${path}`),
@@ -70,6 +83,7 @@ export function tourOf(page: Page, { name: reader, language, textScale }: Reader
           if (!(isEnlarged && fault.startsWith('broken word'))) faults.add(`${name}: ${fault}`);
         }
       }
+      if (!isEnlarged) await lookWithKeyboard(name);
       // Roles, names and contrast are the same in every language.
       if (reader !== 'en') return;
       for (const fault of await accessFaults(page)) faults.add(`${name}: ${fault}`);

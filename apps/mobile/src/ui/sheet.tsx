@@ -1,7 +1,7 @@
 import { colour, radius, space } from '@farm/shared/tokens';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { Button, IconButton } from './button';
@@ -18,31 +18,46 @@ interface SheetProps {
   onClose: () => void;
   /** Pinned under the content, which scrolls. */
   footer?: ReactNode;
+  /** A way out in words, under the footer. */
+  cancelLabel?: string;
   children?: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, footer, children }: SheetProps): ReactNode {
+/** Above a small phone's keyboard, a field needs the room more than a second way out does. */
+const CRAMPED_HEIGHT = 440;
+
+export function Sheet(props: SheetProps): ReactNode {
+  const { visible, title, onClose, footer, cancelLabel, children } = props;
   const { t } = useTranslation();
+  const [isCramped, setCramped] = useState(false);
   if (!visible) return null;
   return (
     <Overlay transparent label={title} onClose={onClose}>
-      <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
-      <SlideIn from={space.huge} style={[pageWidth.narrow, styles.sheet]}>
-        <Row style={styles.head}>
-          <Text variant="section" maxFontSizeMultiplier={BAR_GROWTH} heading grow>
-            {title}
-          </Text>
-          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-        </Row>
-        <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
-        <SafeAreaView edges={['bottom']}>
-          {footer ? (
-            <Column gap="sm" style={styles.foot}>
-              {footer}
-            </Column>
-          ) : null}
-        </SafeAreaView>
-      </SlideIn>
+      <View
+        style={styles.room}
+        onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < CRAMPED_HEIGHT)}
+      >
+        <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
+        <SlideIn from={space.huge} style={[pageWidth.narrow, styles.sheet]}>
+          <Row style={styles.head}>
+            <Text variant="section" maxFontSizeMultiplier={BAR_GROWTH} heading grow>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
+          <SafeAreaView edges={['bottom']}>
+            {footer ? (
+              <Column gap="sm" style={styles.foot}>
+                {footer}
+                {cancelLabel && !isCramped ? (
+                  <Button kind="plain" label={cancelLabel} onPress={onClose} />
+                ) : null}
+              </Column>
+            ) : null}
+          </SafeAreaView>
+        </SlideIn>
+      </View>
     </Overlay>
   );
 }
@@ -50,7 +65,6 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
 interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   message?: string;
   confirmLabel: string;
-  cancelLabel?: string;
   danger?: boolean;
   busy?: boolean;
   disabled?: boolean;
@@ -83,11 +97,10 @@ export function ConfirmSheet({
         disabled={disabled}
         onPress={onConfirm}
       />
-      <Button kind="plain" label={cancelLabel ?? t('common.notNow')} onPress={sheet.onClose} />
     </>
   );
   return (
-    <Sheet footer={footer} {...sheet}>
+    <Sheet footer={footer} cancelLabel={cancelLabel ?? t('common.notNow')} {...sheet}>
       {message ? <Text>{message}</Text> : null}
       {children}
     </Sheet>
@@ -95,6 +108,7 @@ export function ConfirmSheet({
 }
 
 const styles = StyleSheet.create({
+  room: { flex: 1 },
   outside: { flexGrow: 1, minHeight: space.huge },
   sheet: {
     flexShrink: 1,
