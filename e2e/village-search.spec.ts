@@ -48,7 +48,10 @@ test('a roughly placed village says so and opens far out, unless the phone is ne
   await page.getByRole('button', { name: /^Ralegan Siddhi/ }).click();
   const doubt = page.getByText(/^Ralegan Siddhi is somewhere around here/);
   await expect(doubt).toBeVisible();
-  await tapAll(page, [await clearing(page)]);
+  for (const zoom of [10, 13]) {
+    await expect.poll(() => zoomOf(page)).toBe(zoom);
+    await tapAll(page, [await clearing(page)]);
+  }
   await expect(page.getByText('Tap each corner of your field.')).toBeVisible();
   await expect(doubt).toBeHidden();
 

@@ -18,12 +18,12 @@ import { MarkerMap } from './marker-map';
 import { MarkerSheet } from './marker-sheet';
 import { NoLocationSheet } from './no-location-sheet';
 import { useEditor } from './use-editor';
-import { ROUGH_ZOOM, useFocus } from './use-focus';
+import { useFocus } from './use-focus';
 import { useHandler } from './use-handler';
 import { useStanding } from './use-standing';
 
 /** Further out than this, a finger covers too much land, so a tap zooms in and marks nothing. */
-const MARKING_ZOOM: Record<Unit, number> = { acre: 13, hour: 11, km: 7 };
+const MARKING_ZOOM: Record<Unit, number> = { acre: 14, hour: 14, km: 7 };
 const TAP_ZOOM_LEVELS = 3;
 
 /** Until the sheet has been measured. */
@@ -142,7 +142,7 @@ export function MarkerScreen(): ReactNode {
           editor={editor}
           standing={standing}
           middle={middle}
-          roughVillage={view.zoom < ROUGH_ZOOM + 2 ? roughVillage : null}
+          roughVillage={view.zoom < MARKING_ZOOM.acre ? roughVillage : null}
           onSearch={onSearch}
         />
       </Column>

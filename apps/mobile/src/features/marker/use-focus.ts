@@ -14,7 +14,7 @@ import { FIELD_ZOOM, type Focus } from '@/ui/map';
 const WORKING_ZOOM: Record<Unit, number> = { acre: FIELD_ZOOM, hour: FIELD_ZOOM - 1, km: 12 };
 
 /** A village whose position is a guess is shown among its neighbours. */
-export const ROUGH_ZOOM = 11.5;
+const ROUGH_ZOOM = 10;
 /** A phone this near such a guess is taken to be in that village. */
 const ROUGH_METRES = 30_000;
 
