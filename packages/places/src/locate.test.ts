@@ -22,6 +22,7 @@ describe('locate', () => {
         subdistrict: 'Shirur',
         region: 'maharashtra/pune',
         at: [74.4101, 18.9002],
+        isApproximate: false,
       },
       regions: ['maharashtra/pune'],
     });
@@ -49,7 +50,9 @@ describe('locate', () => {
       place: { name: 'Sure' },
       regions: ['maharashtra/pune'],
     });
-    expect(await index.search('Guess', { near: FIELD })).toMatchObject([{ name: 'Guess' }]);
+    expect(await index.search('Guess', { near: FIELD })).toMatchObject([
+      { name: 'Guess', isApproximate: true },
+    ]);
   });
 
   it('agrees with a geodesic scan of the whole list, from 8°N to 35°N', async () => {

@@ -32,6 +32,7 @@ describe("an operator's list", () => {
       subdistrict: 'Parner',
       region: 'maharashtra/ahilyanagar',
       at: [74.415, 18.9154],
+      isApproximate: false,
     });
   });
 
