@@ -1,10 +1,11 @@
 // Throw-away PostgreSQL and Redis servers on loopback, for system tests, browser tests and benchmarks.
-import { execFileSync, spawn, type SpawnOptions } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { startProgram, type Program } from './program';
 
 export interface Service {
   url: string;
@@ -13,13 +14,6 @@ export interface Service {
   /** Starts it again, on the same port and data. */
   start(): Promise<void>;
   remove(): Promise<void>;
-}
-
-interface Program {
-  file: string;
-  args: string[];
-  options: SpawnOptions;
-  ready: RegExp;
 }
 
 export const temporaryFolder = (): Promise<string> => mkdtemp(join(tmpdir(), 'fmr-test-'));
@@ -32,37 +26,27 @@ export async function freePort(): Promise<string> {
   return String(port);
 }
 
-/** Resolves once the program is ready, with the way to end it. */
-function run({ file, args, options, ready }: Program): Promise<() => Promise<unknown>> {
-  const child = spawn(file, args, { ...options, stdio: 'pipe' });
-  const closed = once(child, 'close');
-  const end = (): Promise<unknown> => {
-    child.kill(options.killSignal);
-    return closed;
-  };
-  return new Promise((resolve, reject) => {
-    let output = '';
-    for (const stream of [child.stdout, child.stderr]) {
-      stream.setEncoding('utf8').on('data', (text: string) => {
-        output = output.slice(-8000) + text;
-        if (ready.test(output)) resolve(end);
-      });
-    }
-    closed.then(() => reject(new Error(`${file} ended:\n${output}`)), reject);
-  });
-}
-
-async function startService(url: string, folder: string, program: Program): Promise<Service> {
-  let end = await run(program);
-  return {
+async function startService(
+  url: string,
+  folder: string,
+  ready: RegExp,
+  run: () => Program,
+): Promise<Service> {
+  let program: Program;
+  const service: Service = {
     url,
-    stop: async () => void (await end()),
-    start: async () => void (end = await run(program)),
+    stop: async () => void (await program.stop()),
+    async start() {
+      program = run();
+      await program.printed(ready);
+    },
     async remove() {
-      await end();
+      await program.stop();
       await rm(folder, { recursive: true, force: true });
     },
   };
+  await service.start();
+  return service;
 }
 
 function outputOf(file: string, ...args: string[]): string {
@@ -93,21 +77,18 @@ export async function startPostgres(): Promise<Service> {
   const options = { ...(await handToPostgres(folder)), cwd: folder, env: { LC_ALL: 'C' } };
   const setUp = ['-D', folder, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync'];
   execFileSync(join(programs, 'initdb'), setUp, options);
-  return startService(`postgres://postgres@127.0.0.1:${port}/postgres`, folder, {
-    file: join(programs, 'postgres'),
-    args: ['-D', folder, '-h', '127.0.0.1', '-p', port, '-k', folder],
-    options: { ...options, killSignal: 'SIGQUIT' },
-    ready: /ready to accept/,
-  });
+  const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
+  const listen = ['-D', folder, '-h', '127.0.0.1', '-p', port, '-k', folder];
+  return startService(url, folder, /ready to accept/, () =>
+    startProgram(join(programs, 'postgres'), listen, { ...options, killSignal: 'SIGQUIT' }),
+  );
 }
 
 /** It needs `redis-server` on PATH. */
 export async function startRedis(): Promise<Service> {
   const [folder, port] = [await temporaryFolder(), await freePort()];
-  return startService(`redis://127.0.0.1:${port}`, folder, {
-    file: 'redis-server',
-    args: ['--bind', '127.0.0.1', '--port', port, '--save', '', '--dir', folder],
-    options: { killSignal: 'SIGKILL' },
-    ready: /Ready to accept/,
-  });
+  const listen = ['--bind', '127.0.0.1', '--port', port, '--save', '', '--dir', folder];
+  return startService(`redis://127.0.0.1:${port}`, folder, /Ready to accept/, () =>
+    startProgram('redis-server', listen, { killSignal: 'SIGKILL' }),
+  );
 }

@@ -1,16 +1,16 @@
-import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { metresBetween, placeAway } from '@farm/shared';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { writeBentRoad } from '../../test/road-network';
+import { temporaryFolder } from '../../test/services';
 import { importRoads } from './import-roads';
 import { RoadNetwork } from './road-network';
 
 let folder, dataDir, road;
 
 beforeAll(async () => {
-  folder = await mkdtemp(join(tmpdir(), 'farm-roads-'));
+  folder = await temporaryFolder();
   dataDir = join(folder, 'data');
   road = await writeBentRoad(folder, [74.4, 18.9]);
   await importRoads(road.file, dataDir);
